@@ -1,0 +1,29 @@
+import { utcDayOf } from './time';
+
+/** How many of each an account (for codes, an address) gets per UTC day. */
+export const DAILY_QUOTA = {
+  letters: 20,
+  requests: 50,
+  reports: 10,
+  codes: 10,
+};
+
+export type QuotaName = keyof typeof DAILY_QUOTA;
+
+export interface Tally {
+  count: number;
+  lastAt: number;
+}
+
+/** The tally after one more use, or null when today's quota is spent. */
+export function spend(
+  name: QuotaName,
+  tally: Tally | null | undefined,
+  now: number,
+): Tally | null {
+  const usedToday =
+    tally && utcDayOf(tally.lastAt) >= utcDayOf(now) ? tally.count : 0;
+  return usedToday < DAILY_QUOTA[name]
+    ? { count: usedToday + 1, lastAt: now }
+    : null;
+}

@@ -1,0 +1,43 @@
+export const REFUSAL_MESSAGES = {
+  'invalid-input': 'Something in that request is not valid',
+  'signed-out': 'You are signed out. Sign in again to continue',
+  'no-profile': 'Finish setting up your account first',
+  locked: 'Too many wrong codes. Try again in 10 minutes',
+  'too-many-tries': 'Too many tries. Please try again later',
+  'mail-failed': 'We could not send the email. Check the address and try again',
+  'code-not-valid': 'Code not valid',
+  'handle-taken': 'Handle taken',
+  'no-such-user': 'No user with that handle',
+  'own-handle': 'That is your own handle',
+  'already-friends': 'You are already friends',
+  'you-blocked': 'You blocked this person. Unblock them in Settings first',
+  'no-such-connection':
+    'That request or friendship has changed in the meantime',
+  'not-connected': 'You are no longer connected, so this letter cannot be sent',
+  'daily-limit': 'The snails need a rest – try tomorrow',
+  'already-sent':
+    'This letter already left, before your latest changes. Your text is still here, and you can send it as a new letter',
+  sealed: 'This letter is sealed until it arrives',
+  'no-such-letter': 'That letter is no longer here',
+};
+
+export type RefusalReason = keyof typeof REFUSAL_MESSAGES;
+
+/** A deliberate "no". The server throws it and the app receives it. */
+export class Refusal extends Error {
+  readonly reason: RefusalReason;
+
+  constructor(reason: RefusalReason, message = REFUSAL_MESSAGES[reason]) {
+    super(message);
+    this.reason = reason;
+  }
+}
+
+export const isRefusal = (error: unknown, reason: RefusalReason) =>
+  error instanceof Refusal && error.reason === reason;
+
+/** What to tell the user about a failed call. Anything but a refusal means that no answer came. */
+export const explain = (error: unknown) =>
+  error instanceof Refusal
+    ? error.message
+    : 'Could not reach Slow Letter. Check your connection and try again';

@@ -1,0 +1,8 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const utcDayOf = (time: number) => Math.floor(time / DAY);
+
+export const nextUtcMidnight = (now: number) => (utcDayOf(now) + 1) * DAY;

@@ -1,0 +1,58 @@
+import type { Envelope, Point } from './models';
+import { HOUR } from './time';
+
+const EARTH_RADIUS_KM = 6371.0088;
+const SNAIL_KM_PER_HOUR = 40;
+const MIN_HOURS = 1;
+const MAX_HOURS = 168;
+
+type Timetable = Pick<Envelope, 'sentAt' | 'arrivesAt'>;
+
+const radians = (degrees: number) => (degrees * Math.PI) / 180;
+const haversine = (degrees: number) => Math.sin(radians(degrees) / 2) ** 2;
+const clampToUnit = (value: number) => Math.min(1, Math.max(0, value));
+
+export function kmBetween(from: Point, to: Point): number {
+  const spread =
+    haversine(to.lat - from.lat) +
+    Math.cos(radians(from.lat)) *
+      Math.cos(radians(to.lat)) *
+      haversine(to.lng - from.lng);
+  // Rounding can push antipodes just past 1.
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(clampToUnit(spread)));
+}
+
+/** The one source of travel times, for the app's estimates and the server's timetable. */
+export function planTrip(from: Point, to: Point) {
+  const distanceKm = kmBetween(from, to);
+  const hours = Math.min(MIN_HOURS + distanceKm / SNAIL_KM_PER_HOUR, MAX_HOURS);
+  return { distanceKm, duration: Math.round(hours * HOUR) };
+}
+
+export const isLongHaul = ({ sentAt, arrivesAt }: Timetable) =>
+  arrivesAt - sentAt >= MAX_HOURS * HOUR;
+
+export const hasArrived = (
+  { arrivesAt }: Pick<Timetable, 'arrivesAt'>,
+  now: number,
+) => now >= arrivesAt;
+
+export const progressAt = ({ sentAt, arrivesAt }: Timetable, now: number) =>
+  clampToUnit((now - sentAt) / (arrivesAt - sentAt));
+
+/** Rounded down, so that a sealed letter never shows 100. */
+export const percentAt = (timetable: Timetable, now: number) =>
+  Math.floor(progressAt(timetable, now) * 100);
+
+export const timeAtProgress = (
+  { sentAt, arrivesAt }: Timetable,
+  progress: number,
+) => Math.round(sentAt + (arrivesAt - sentAt) * progress);
+
+/** Infinity when nothing is under way. */
+export const nextArrival = (letters: readonly Timetable[], now: number) =>
+  letters.reduce(
+    (soonest, letter) =>
+      hasArrived(letter, now) ? soonest : Math.min(soonest, letter.arrivesAt),
+    Infinity,
+  );
