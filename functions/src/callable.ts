@@ -1,0 +1,95 @@
+import {
+  HttpsError,
+  onCall,
+  type CallableOptions,
+  type CallableRequest,
+  type FunctionsErrorCode,
+} from 'firebase-functions/https';
+import english from 'zod/v4/locales/en.js';
+import * as z from 'zod/mini';
+import { api, type CallName, type Input, type Output } from '@/domain/api';
+import { Refusal, type RefusalReason } from '@/domain/refusals';
+import { REGION } from '@/domain/settings';
+import { logFailure } from './log';
+
+z.config(english());
+
+const STATUS: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
+  'invalid-input': 'invalid-argument',
+  'signed-out': 'unauthenticated',
+  'handle-taken': 'already-exists',
+  'no-such-user': 'not-found',
+  'no-such-connection': 'not-found',
+  'no-such-letter': 'not-found',
+  'too-many-tries': 'resource-exhausted',
+  'daily-limit': 'resource-exhausted',
+};
+
+function parseInput<Name extends CallName>(
+  name: Name,
+  data: unknown,
+): Input<Name> {
+  const fields = data ?? {};
+  // The client SDK sends an undefined field as null.
+  const given =
+    typeof fields === 'object' && !Array.isArray(fields)
+      ? Object.fromEntries(
+          Object.entries(fields).filter(([, value]) => value !== null),
+        )
+      : fields;
+  const result = z.safeParse(api[name].input, given);
+  if (result.success) return result.data as Input<Name>;
+  const faults = result.error.issues.map(({ path, message }) =>
+    [...path, message].join(': '),
+  );
+  throw new Refusal('invalid-input', faults[0]);
+}
+
+function serve<Name extends CallName>(
+  name: Name,
+  options: CallableOptions,
+  answer: (
+    request: CallableRequest<unknown>,
+  ) => Promise<Output<Name>> | Output<Name>,
+) {
+  return onCall({ region: REGION, ...options }, async (request) => {
+    try {
+      return await answer(request);
+    } catch (error) {
+      if (error instanceof HttpsError) throw error;
+      if (error instanceof Refusal) {
+        const { reason, message } = error;
+        throw new HttpsError(STATUS[reason] ?? 'failed-precondition', message, {
+          reason,
+          message,
+        });
+      }
+      logFailure(`${name} failed`, error);
+      throw new HttpsError(
+        'internal',
+        'The server could not finish the request',
+      );
+    }
+  });
+}
+
+export const publicCall = <Name extends CallName>(
+  name: Name,
+  handler: (input: Input<Name>) => Promise<Output<Name>> | Output<Name>,
+  options: CallableOptions = {},
+) => serve(name, options, ({ data }) => handler(parseInput(name, data)));
+
+/**
+ * A token outlives its account by up to an hour, so each handler also reads
+ * the caller through `readCaller` or `readPair`, alongside its other reads.
+ */
+export const signedInCall = <Name extends CallName>(
+  name: Name,
+  handler: (input: Input<Name>, callerId: string) => Promise<Output<Name>>,
+  options: CallableOptions = {},
+) =>
+  serve(name, options, ({ data, auth }) => {
+    if (auth?.token.firebase.sign_in_provider !== 'custom')
+      throw new Refusal('signed-out');
+    return handler(parseInput(name, data), auth.uid);
+  });

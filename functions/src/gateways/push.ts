@@ -1,0 +1,28 @@
+import {
+  noticeId,
+  type NoticeSubject,
+  type PushGateway,
+} from '@/domain/notices';
+import { noticesOf, type Commit } from '../store/collections';
+import type { Member } from '../store/members';
+
+/** Delivers through the user's inbox, in the commit that makes the announced change. */
+const inboxGateway = (commit: Commit): Pick<PushGateway, 'send'> => ({
+  send(userId, title, subject) {
+    commit.set(noticesOf(userId).doc(noticeId(subject)), {
+      ...subject,
+      title,
+      createdAt: Date.now(),
+    });
+  },
+});
+
+export function announce(
+  commit: Commit,
+  recipient: Member,
+  title: string,
+  subject: NoticeSubject,
+) {
+  if (recipient.wantsNotices)
+    inboxGateway(commit).send(recipient.person.userId, title, subject);
+}

@@ -1,0 +1,3 @@
+import { publicCall } from '../callable';
+
+export const serverTime = publicCall('serverTime', () => ({ now: Date.now() }));

@@ -1,0 +1,25 @@
+import { HttpsError } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
+import { defineSecret } from 'firebase-functions/params';
+
+const SETTINGS = {
+  CODE_SECRET: { form: /^.{32,}$/, needs: 'at least 32 random characters' },
+  SMTP_URL: {
+    form: /^smtps?:\/\/\S+$/,
+    needs: 'a URL such as smtps://user:password@host:465',
+  },
+  MAIL_FROM: { form: /@/, needs: 'the address that codes are sent from' },
+};
+
+export const signInSecrets = Object.keys(SETTINGS).map((name) =>
+  defineSecret(name),
+);
+
+/** No setting has a default, so a deployment can never run on a development value. */
+export function setting(name: keyof typeof SETTINGS): string {
+  const value = process.env[name]?.trim() ?? '';
+  if (SETTINGS[name].form.test(value)) return value;
+  const message = `The server setting ${name} must be ${SETTINGS[name].needs}`;
+  logger.error(message);
+  throw new HttpsError('failed-precondition', message);
+}

@@ -1,0 +1,59 @@
+import type {
+  DocumentData,
+  DocumentReference,
+  PartialWithFieldValue,
+  SetOptions,
+  Transaction,
+  WithFieldValue,
+} from 'firebase-admin/firestore';
+import type { ChangeMarks } from '@/domain/api';
+import { db } from '../admin';
+import type * as Stored from './records';
+import { withTimestamps } from './timestamps';
+
+const collection = <Model extends DocumentData>(path: string) =>
+  db.collection(path).withConverter(withTimestamps<Model>());
+
+export const users = collection<Stored.UserRecord>('users');
+export const handles = collection<Stored.HandleRecord>('handles');
+export const connections = collection<Stored.ConnectionRecord>('connections');
+export const letters = collection<Stored.LetterRecord>('letters');
+export const correspondences =
+  collection<Stored.CorrespondenceRecord>('correspondences');
+export const reports = collection<Stored.ReportRecord>('reports');
+export const codes = collection<Stored.CodeRecord>('codes');
+export const counters = collection<Stored.CounterRecord>('counters');
+export const changes = collection<ChangeMarks>('changes');
+export const allNotices = db.collectionGroup('notices');
+export const noticesOf = (userId: string) =>
+  collection<Stored.NoticeRecord>(`users/${userId}/notices`);
+
+/** A transaction or a batch: writes that land together or not at all. */
+export interface Commit {
+  set<Model>(
+    ref: DocumentReference<Model>,
+    data: WithFieldValue<Model>,
+  ): unknown;
+  set<Model>(
+    ref: DocumentReference<Model>,
+    data: PartialWithFieldValue<Model>,
+    options: SetOptions,
+  ): unknown;
+  delete<Model>(ref: DocumentReference<Model>): unknown;
+}
+
+// One person's parallel sends all contend for their daily counter.
+export const transact = <Result>(
+  work: (transaction: Transaction) => Promise<Result>,
+) => db.runTransaction(work, { maxAttempts: 10 });
+
+/** Reads documents of several kinds in one round trip. */
+export async function readAll<Models extends unknown[]>(
+  transaction: Transaction,
+  ...refs: { [Index in keyof Models]: DocumentReference<Models[Index]> }
+) {
+  const snapshots = await transaction.getAll(...refs);
+  return snapshots.map((snapshot) => snapshot.data()) as {
+    [Index in keyof Models]: Models[Index] | undefined;
+  };
+}

@@ -1,0 +1,82 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import {
+  pairId,
+  standingOf,
+  transition,
+  type ConnectionAction,
+} from '@/domain/connection';
+import { spend, type QuotaName } from '@/domain/quota';
+import { markChanged } from './changes';
+import { connections, counters, readAll, users } from './collections';
+import { requireCaller, toMember } from './members';
+
+/** The caller and one other person, as they stand in this transaction. */
+export async function readPair(
+  transaction: Transaction,
+  callerId: string,
+  otherId: string,
+) {
+  const connectionRef = connections.doc(pairId(callerId, otherId));
+  const [callerRecord, otherRecord, stored, tallies] = await readAll(
+    transaction,
+    users.doc(callerId),
+    users.doc(otherId),
+    connectionRef,
+    counters.doc(callerId),
+  );
+  const caller = await requireCaller(callerId, callerRecord);
+  const other = toMember(otherId, otherRecord);
+  const connection = other && stored;
+  const now = Date.now();
+
+  return {
+    caller,
+    other,
+    connection,
+    now,
+
+    /** Counts one use against the caller's daily quota. False when it is spent. */
+    spend(name: QuotaName): boolean {
+      const tally = spend(name, tallies?.[name], now);
+      if (tally)
+        transaction.set(counters.doc(callerId), { ...tallies, [name]: tally });
+      return tally !== null;
+    },
+
+    /** Stores the caller's action. Returns the connection, or the reason to refuse. */
+    apply(action: ConnectionAction) {
+      const next = transition(connection, action, callerId, otherId);
+      if (typeof next === 'string' || next === connection) return next;
+
+      const members = [callerId, otherId];
+      transaction.set(connectionRef, {
+        ...next,
+        members,
+        listedFor: members.filter((id) => standingOf(next, id) !== 'none'),
+        createdAt: connection?.createdAt ?? now,
+        updatedAt: now,
+      });
+      // A mark without a visible change would give a block away.
+      for (const id of members) {
+        if (standingOf(connection, id) !== standingOf(next, id))
+          markChanged(transaction, id, 'connections');
+      }
+      return next;
+    },
+  };
+}
+
+/** Everyone on one of the user's lists, with the list that they are on. */
+export async function readStandings(userId: string) {
+  const listed = await connections
+    .where('listedFor', 'array-contains', userId)
+    .get();
+  return listed.docs.map((snapshot) => {
+    const connection = snapshot.data();
+    const { requesterId, addresseeId } = connection;
+    return {
+      otherId: requesterId === userId ? addresseeId : requesterId,
+      standing: standingOf(connection, userId),
+    };
+  });
+}

@@ -1,0 +1,72 @@
+import type { Input } from '@/domain/api';
+import type { Connection } from '@/domain/connection';
+import type { Person, Profile } from '@/domain/models';
+import type { Notice } from '@/domain/notices';
+import type { QuotaName, Tally } from '@/domain/quota';
+import type { CodeState } from '@/domain/sign-in';
+
+export interface UserRecord extends Profile {
+  createdAt: number;
+  /** Set while the account's data is being removed. */
+  deletedAt?: number;
+}
+
+export interface HandleRecord {
+  heldUntil: number | null;
+}
+
+export interface ConnectionRecord extends Connection {
+  members: string[];
+  /** The members who see a row for it, so that ended connections cost no reads. */
+  listedFor: string[];
+  createdAt: number;
+  updatedAt: number;
+}
+
+export interface LetterRecord {
+  senderId: string;
+  senderHandle: string;
+  senderName: string;
+  recipientId: string;
+  recipientHandle: string;
+  recipientName: string;
+  body: string;
+  originCity: string;
+  originCountry: string;
+  originLat: number;
+  originLng: number;
+  destCity: string;
+  destCountry: string;
+  destLat: number;
+  destLng: number;
+  distanceKm: number;
+  sentAt: number;
+  arrivesAt: number;
+  status: 'in_transit' | 'arrived' | 'opened';
+  openedAt: number | null;
+  senderHidden: boolean;
+  recipientHidden: boolean;
+  /** The users whose mailbox lists it. */
+  mailboxes: string[];
+  /** Once opened: both users, and their pair id for the filter by friend. */
+  trails: string[];
+}
+
+/** A pair with a letter in their trails, named as on its envelope. */
+export interface CorrespondenceRecord {
+  members: string[];
+  people: Person[];
+}
+
+export interface ReportRecord {
+  reporterId: string;
+  reportedId: string;
+  reason: Input<'reportUser'>['reason'];
+  note: string | null;
+  createdAt: number;
+  status: 'open' | 'reviewed';
+}
+
+export type NoticeRecord = Notice & { createdAt: number };
+export type CodeRecord = CodeState & { updatedAt: number };
+export type CounterRecord = Partial<Record<QuotaName, Tally>>;
