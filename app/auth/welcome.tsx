@@ -1,0 +1,69 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { Image, StyleSheet } from 'react-native';
+import snail from '@/assets/snail.png';
+import { api } from '@/domain/api';
+import { SignUpStep } from '@/src/components/account/sign-up-step';
+import { Button } from '@/src/components/ui/button';
+import { FormField } from '@/src/components/ui/form-field';
+import { Note } from '@/src/components/ui/note';
+import { useSchemaForm } from '@/src/hooks/use-schema-form';
+import { useSignIn } from '@/src/hooks/use-sign-in';
+import { space } from '@/src/theme';
+import type { SignInRoutes } from '../routes';
+
+export function Welcome({
+  navigation,
+}: NativeStackScreenProps<SignInRoutes, 'Welcome'>) {
+  const { email: lastEmail, requestCode } = useSignIn();
+  const form = useSchemaForm({
+    schema: api.requestCode.input,
+    defaultValues: { email: lastEmail },
+    blame: 'email',
+    async onSubmit({ email }) {
+      await requestCode(email);
+      navigation.navigate('CodeEntry');
+    },
+  });
+
+  return (
+    <SignUpStep
+      step={1}
+      picture={<Image aria-hidden source={snail} style={styles.snail} />}
+      title="Slow Letter"
+      subtitle="Write to your friends. A snail carries each letter from your city to theirs at 40 km/h, sealed until it arrives."
+      footer={
+        <Button
+          leadsOn
+          label="Send code"
+          busy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      <FormField
+        control={form.control}
+        name="email"
+        label="Email"
+        placeholder="you@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={form.submit}
+      />
+      <Note>
+        We email you a 6-digit code to sign in. Nobody else sees your address.
+      </Note>
+    </SignUpStep>
+  );
+}
+
+const styles = StyleSheet.create({
+  snail: {
+    width: 160,
+    height: 120,
+    alignSelf: 'center',
+    marginVertical: space.lg,
+  },
+});

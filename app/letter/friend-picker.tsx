@@ -1,0 +1,82 @@
+import { useDeferredValue, useState } from 'react';
+import {
+  peopleMatching,
+  type City,
+  type Friend,
+  type Person,
+} from '@/domain/models';
+import { PeopleSearch } from '@/src/components/friends/people-search';
+import { PersonRow } from '@/src/components/friends/person-row';
+import { EmptyState } from '@/src/components/ui/empty-state';
+import { List, section } from '@/src/components/ui/list';
+import { Note } from '@/src/components/ui/note';
+
+interface Props {
+  friends: Friend[];
+  drafted: Person[];
+  from: City;
+  /** The screen was opened to write to someone who is no longer a friend. */
+  wasEstranged: boolean;
+  onPick: (person: Person) => void;
+  onAddFriend: () => void;
+}
+
+const idOf = ({ userId }: Person) => userId;
+const isAmong = (people: Person[], person: Person) =>
+  people.some(({ userId }) => userId === person.userId);
+
+export function FriendPicker({
+  friends,
+  drafted,
+  from,
+  wasEstranged,
+  onPick,
+  onAddFriend,
+}: Props) {
+  const [typed, setTyped] = useState('');
+  const matches = peopleMatching(friends, useDeferredValue(typed));
+  const render = (person: Person) => (
+    <PersonRow
+      person={person}
+      from={from}
+      aside={isAmong(drafted, person) ? 'Draft' : undefined}
+      onPress={() => onPick(person)}
+    />
+  );
+
+  return (
+    <List
+      sections={[
+        section({ items: matches, keyOf: idOf, render }),
+        section({
+          title: 'Drafts to people no longer connected',
+          items: drafted.filter((person) => !isAmong(friends, person)),
+          keyOf: idOf,
+          render,
+        }),
+      ]}
+      ListHeaderComponent={
+        <>
+          <Note tone="error">
+            {wasEstranged && 'You are no longer connected with that person'}
+          </Note>
+          <PeopleSearch
+            among={friends.length}
+            found={matches.length}
+            typed={typed}
+            onType={setTyped}
+          />
+        </>
+      }
+      ListEmptyComponent={
+        friends.length === 0 ? (
+          <EmptyState
+            icon="people-outline"
+            message="Letters go to friends, so add one first."
+            action={{ label: 'Add a friend', onPress: onAddFriend }}
+          />
+        ) : null
+      }
+    />
+  );
+}

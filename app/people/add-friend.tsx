@@ -1,0 +1,71 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { api } from '@/domain/api';
+import { Button } from '@/src/components/ui/button';
+import { FormField } from '@/src/components/ui/form-field';
+import { Note } from '@/src/components/ui/note';
+import { showNote } from '@/src/hooks/use-banner';
+import { useRequestConnection } from '@/src/hooks/use-connections';
+import { useMember } from '@/src/hooks/use-member';
+import { useSchemaForm } from '@/src/hooks/use-schema-form';
+import { space } from '@/src/theme';
+
+interface Props {
+  /** The handle from an invite link. It is filled in, and nothing is sent without a tap. */
+  invited?: string;
+  onAdded: () => void;
+}
+
+export function AddFriend({ invited, onAdded }: Props) {
+  const { profile } = useMember();
+  const request = useRequestConnection();
+  const { control, submit, isSubmitting, reset } = useSchemaForm({
+    schema: api.requestConnection.input,
+    defaultValues: { handle: '' },
+    blame: 'handle',
+    async onSubmit({ handle }): Promise<void> {
+      const { status } = await request.mutateAsync({ handle });
+      showNote(
+        status === 'accepted'
+          ? `You and @${handle} are now friends`
+          : `Request sent to @${handle}`,
+      );
+      reset({ handle: '' });
+      onAdded();
+    },
+  });
+
+  useEffect(() => {
+    if (invited) reset({ handle: invited });
+  }, [invited, reset]);
+
+  return (
+    <View style={styles.form}>
+      <FormField
+        hideLabel
+        control={control}
+        name="handle"
+        label="Friend's handle"
+        placeholder="Exact handle"
+        icon="at"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+        beside={
+          <Button label="Add friend" busy={isSubmitting} onPress={submit} />
+        }
+      />
+      <Note>
+        {invited
+          ? 'You were invited. Tap Add friend to send your request.'
+          : `You are @${profile.handle}. Only your exact handle finds you.`}
+      </Note>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: space.sm },
+});

@@ -1,0 +1,70 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import type { Person } from '@/domain/models';
+import { PersonRow } from '@/src/components/friends/person-row';
+import { Button } from '@/src/components/ui/button';
+import { Icon } from '@/src/components/ui/icon';
+import { Row } from '@/src/components/ui/row';
+import { Sheet } from '@/src/components/ui/sheet';
+import { useConnections } from '@/src/hooks/use-connections';
+import type { MemberRoutes } from '../routes';
+import { Parting } from './parting';
+import { Report } from './report';
+
+interface Props {
+  /** A friend, someone who asked to be one, or anyone named on an envelope. */
+  person: Person;
+  onClose: () => void;
+}
+
+export function FriendOptions({ person, onClose }: Props) {
+  const navigation = useNavigation<NavigationProp<MemberRoutes>>();
+  const lists = useConnections().data;
+  const [step, setStep] = useState<'remove' | 'block' | 'report'>();
+
+  const friend = lists?.friends.find(({ userId }) => userId === person.userId);
+  const isBlocked =
+    lists?.blocked.some(({ userId }) => userId === person.userId) ?? false;
+
+  function write() {
+    onClose();
+    navigation.navigate('Compose', { friendId: person.userId });
+  }
+
+  if (step === 'report')
+    return <Report person={person} canBlock={!isBlocked} onClose={onClose} />;
+  if (step) return <Parting action={step} person={person} onClose={onClose} />;
+  return (
+    <Sheet title={friend ? 'Friend options' : 'Options'} onClose={onClose}>
+      <PersonRow
+        person={friend ?? person}
+        aside={isBlocked ? 'Blocked' : undefined}
+      />
+      {friend && (
+        <Button icon="create-outline" label="Write a letter" onPress={write} />
+      )}
+      <View>
+        {friend && (
+          <Row
+            leading={<Icon name="person-remove-outline" />}
+            title="Remove"
+            onPress={() => setStep('remove')}
+          />
+        )}
+        {!isBlocked && (
+          <Row
+            leading={<Icon name="ban-outline" />}
+            title="Block"
+            onPress={() => setStep('block')}
+          />
+        )}
+        <Row
+          leading={<Icon name="flag-outline" />}
+          title="Report"
+          onPress={() => setStep('report')}
+        />
+      </View>
+    </Sheet>
+  );
+}

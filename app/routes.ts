@@ -1,0 +1,73 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  LinkingOptions,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { invitePath } from '@/domain/handles';
+
+export type SignInRoutes = { Welcome: undefined; CodeEntry: undefined };
+
+export type SetupRoutes = { HandleSetup: undefined; CitySetup: undefined };
+
+export type TabRoutes = {
+  Mailbox: undefined;
+  SnailTrail: undefined;
+  /** `handle` fills in Add friend, and `options` opens Friend Options for a user id. */
+  Friends: { handle?: string; options?: string } | undefined;
+};
+
+export type MemberRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes>;
+  Compose: { friendId?: string } | undefined;
+  Journey: { letterId: string };
+  Read: { letterId: string };
+  Settings: undefined;
+  HomeCity: undefined;
+};
+
+export type ScreenProps<Name extends keyof MemberRoutes> =
+  NativeStackScreenProps<MemberRoutes, Name>;
+
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  ScreenProps<'Tabs'>
+>;
+
+type Links<Routes extends object> = NonNullable<
+  LinkingOptions<Routes>['config']
+>;
+
+export const signInLinks: Links<SignInRoutes> = {
+  initialRouteName: 'Welcome',
+  screens: { Welcome: 'welcome', CodeEntry: 'code' },
+};
+
+export const setupLinks: Links<SetupRoutes> = {
+  initialRouteName: 'HandleSetup',
+  screens: { HandleSetup: 'setup/handle', CitySetup: 'setup/city' },
+};
+
+export const memberLinks: Links<MemberRoutes> = {
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: {
+      screens: {
+        Mailbox: '',
+        SnailTrail: 'trail',
+        Friends: { path: 'friends', alias: [invitePath(':handle')] },
+      },
+    },
+    Compose: 'write/:friendId?',
+    Journey: 'journey/:letterId',
+    Read: 'letter/:letterId',
+    Settings: 'settings',
+    HomeCity: 'settings/city',
+  },
+};
+
+/** A navigation state with these screens stacked, the last on top. */
+export const stackOf = (...names: string[]) => ({
+  routes: names.map((name) => ({ name })),
+});

@@ -1,0 +1,25 @@
+import { ConfirmSheet } from '@/src/components/ui/confirm-sheet';
+import { useSignOut } from '@/src/hooks/use-account';
+import { useDraftRecipients } from '@/src/hooks/use-drafts';
+
+export function SignOut({ onClose }: { onClose: () => void }) {
+  const signOut = useSignOut();
+  const names = useDraftRecipients().map(({ displayName }) => displayName);
+  const hasDrafts = names.length > 0;
+
+  return (
+    <ConfirmSheet
+      title="Sign out?"
+      explanation={
+        hasDrafts
+          ? `Signing out discards what you have written to ${names.join(', ')} and not yet sent.`
+          : 'Your letters stay in your account, and are cleared from this device.'
+      }
+      confirmLabel={hasDrafts ? 'Discard and sign out' : 'Sign out'}
+      isDangerous={hasDrafts}
+      attempt={signOut}
+      onConfirm={signOut.mutate}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,137 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Envelope } from '@/domain/models';
+import { hasArrived, progressAt } from '@/domain/travel';
+import { NotificationsOffer } from '@/src/components/account/notifications-offer';
+import { ArrivedCard } from '@/src/components/letters/arrived-card';
+import { TravellingRow } from '@/src/components/letters/travelling-row';
+import { Button } from '@/src/components/ui/button';
+import { EmptyState } from '@/src/components/ui/empty-state';
+import { IconButton } from '@/src/components/ui/icon-button';
+import { List, section } from '@/src/components/ui/list';
+import { Screen } from '@/src/components/ui/screen';
+import { Waiting } from '@/src/components/ui/waiting';
+import { useNow } from '@/src/hooks/use-clock';
+import { useWhenOnline } from '@/src/hooks/use-device';
+import { useMailbox } from '@/src/hooks/use-mailbox';
+import {
+  useAreNotificationsOn,
+  useSwitchNotifications,
+} from '@/src/hooks/use-notifications';
+import { useAtlas } from '@/src/hooks/use-places';
+import { radius, shadow, space } from '@/src/theme';
+import type { TabProps } from '../routes';
+
+const idOf = ({ id }: Envelope) => id;
+
+function Offer() {
+  const areOn = useAreNotificationsOn();
+  const switching = useSwitchNotifications();
+  return (
+    areOn === false && (
+      <NotificationsOffer
+        busy={switching.isPending}
+        onEnable={() => switching.mutate(true)}
+      />
+    )
+  );
+}
+
+export function Mailbox({ navigation }: TabProps<'Mailbox'>) {
+  const query = useMailbox();
+  const { data } = query;
+  const letters = useMemo(
+    () => (data ? [...data.incoming, ...data.outgoing] : []),
+    [data],
+  );
+  const now = useNow(letters);
+  const atlas = useAtlas(letters.length > 0).data;
+
+  const incoming = data?.incoming ?? [];
+  const outgoing =
+    data?.outgoing.filter((envelope) => !hasArrived(envelope, now)) ?? [];
+  const isEmpty = data && incoming.length + outgoing.length === 0;
+  const write = () => navigation.navigate('Compose');
+
+  const rowOf = (envelope: Envelope, isIncoming: boolean) =>
+    hasArrived(envelope, now) ? (
+      <ArrivedCard
+        envelope={envelope}
+        onOpen={() => navigation.navigate('Read', { letterId: envelope.id })}
+      />
+    ) : (
+      <TravellingRow
+        envelope={envelope}
+        isIncoming={isIncoming}
+        now={now}
+        place={atlas?.placeAt(envelope, progressAt(envelope, now))}
+        onPress={() =>
+          navigation.navigate('Journey', { letterId: envelope.id })
+        }
+      />
+    );
+
+  return (
+    <Screen
+      title="Mailbox"
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
+      <List
+        sections={[
+          section({
+            title: 'Incoming',
+            items: incoming,
+            keyOf: idOf,
+            kindOf: (envelope) =>
+              hasArrived(envelope, now) ? 'arrived' : 'travelling',
+            render: (envelope) => rowOf(envelope, true),
+          }),
+          section({
+            title: 'Outgoing',
+            items: outgoing,
+            keyOf: idOf,
+            render: (envelope) => rowOf(envelope, false),
+          }),
+        ]}
+        onRefresh={useWhenOnline(query.refetch)}
+        ListHeaderComponent={Offer}
+        ListEmptyComponent={
+          isEmpty ? (
+            <EmptyState
+              icon="mail-outline"
+              message="No letters yet – write to a friend."
+              action={{ label: 'Write', onPress: write }}
+            />
+          ) : (
+            <Waiting query={query} />
+          )
+        }
+      />
+      {!isEmpty && (
+        <Button
+          icon="create-outline"
+          label="Write"
+          onPress={write}
+          style={styles.write}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  write: {
+    position: 'absolute',
+    right: space.gutter,
+    bottom: space.gutter,
+    paddingHorizontal: space.xl,
+    borderRadius: radius.round,
+    boxShadow: shadow,
+  },
+});

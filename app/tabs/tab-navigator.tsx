@@ -1,0 +1,54 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { TabBar } from '@/src/components/ui/tab-bar';
+import { useConnections } from '@/src/hooks/use-connections';
+import { screenOptions } from '../navigation';
+import type { TabRoutes } from '../routes';
+import { Friends } from './friends';
+import { Mailbox } from './mailbox';
+import { SnailTrail } from './snail-trail';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+function Bar({ state, navigation }: BottomTabBarProps) {
+  const isRequestWaiting = Boolean(useConnections().data?.incoming.length);
+  return (
+    <TabBar
+      tabs={[
+        { name: 'Mailbox', label: 'Mailbox', icons: ['mail-outline', 'mail'] },
+        {
+          name: 'SnailTrail',
+          label: 'Snail Trail',
+          icons: ['albums-outline', 'albums'],
+        },
+        {
+          name: 'Friends',
+          label: 'Friends',
+          icons: ['people-outline', 'people'],
+          dot: isRequestWaiting ? 'a request is waiting' : undefined,
+        },
+      ]}
+      selected={state.routeNames[state.index]}
+      onSelect={(name) => {
+        const target = state.routes.find((route) => route.name === name)?.key;
+        navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+        navigation.navigate(name);
+      }}
+    />
+  );
+}
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      screenOptions={screenOptions}
+      tabBar={(props) => <Bar {...props} />}
+    >
+      <Tabs.Screen name="Mailbox" component={Mailbox} />
+      <Tabs.Screen name="SnailTrail" component={SnailTrail} />
+      <Tabs.Screen name="Friends" component={Friends} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { peopleMatching, type Person } from '@/domain/models';
+import { PeopleSearch } from '@/src/components/friends/people-search';
+import { PersonRow } from '@/src/components/friends/person-row';
+import { Note } from '@/src/components/ui/note';
+import { Row } from '@/src/components/ui/row';
+import { Sheet } from '@/src/components/ui/sheet';
+import { Waiting } from '@/src/components/ui/waiting';
+import { useCorrespondents } from '@/src/hooks/use-trail';
+
+const MAX_ROWS = 30;
+
+interface Props {
+  onPick: (friend: Person | undefined) => void;
+  onClose: () => void;
+}
+
+export function TrailFilter({ onPick, onClose }: Props) {
+  const query = useCorrespondents();
+  const [typed, setTyped] = useState('');
+  const people = query.data ?? [];
+  const matches = peopleMatching(people, typed);
+
+  function pick(friend?: Person) {
+    onPick(friend);
+    onClose();
+  }
+
+  return (
+    <Sheet title="Filter by friend" onClose={onClose}>
+      <PeopleSearch
+        among={people.length}
+        found={matches.length}
+        typed={typed}
+        onType={setTyped}
+      />
+      <View>
+        <Row title="Everyone" onPress={() => pick()} />
+        {matches.slice(0, MAX_ROWS).map((person) => (
+          <PersonRow
+            key={person.userId}
+            person={person}
+            onPress={() => pick(person)}
+          />
+        ))}
+        {!query.data && <Waiting query={query} />}
+      </View>
+      <Note>
+        {matches.length > MAX_ROWS && 'Type a name to find the others.'}
+      </Note>
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import type { Envelope } from '@/domain/models';
+import { colors, radius, size, space } from '@/src/theme';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
+import { WaxSeal } from './wax-seal';
+
+interface Props {
+  envelope: Envelope;
+  onOpen: () => void;
+}
+
+export function ArrivedCard({ envelope, onOpen }: Props) {
+  return (
+    <Touchable onPress={onOpen} style={styles.spacing}>
+      <LinearGradient
+        colors={[colors.ink, colors.softInk]}
+        start={[0, 0]}
+        end={[1, 1]}
+        style={styles.card}
+      >
+        <WaxSeal size={size.touch} />
+        <View style={styles.words}>
+          <Text variant="strong" tone="paper">
+            {envelope.from.displayName}
+          </Text>
+          <Text variant="small" tone="line" style={styles.detail}>
+            {envelope.origin.name} ·{' '}
+            <Text variant="small" tone="line">
+              Arrived – tap to open
+            </Text>
+          </Text>
+        </View>
+        <Icon name="arrow-forward" size={20} tone="paper" />
+      </LinearGradient>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  spacing: { paddingVertical: space.xs },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.ink,
+  },
+  words: { flex: 1, gap: 2 },
+  detail: { writingDirection: 'ltr' },
+});

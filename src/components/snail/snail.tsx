@@ -1,0 +1,91 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { Motion } from '../ui/motion';
+import { BACK_EYE, BODY, CARGO, FRONT_EYE, SHELL } from './art';
+import { canvasOfWidth, Drawing, layerAbout } from './drawing';
+import {
+  BLINK,
+  HAUL,
+  ROCK,
+  STRETCH,
+  SWAY_BACK_EYE,
+  SWAY_FRONT_EYE,
+} from './moves';
+import { Vessel } from './vessel';
+
+/** How far the body is out, how far the shell has sunk (as a share of its width), and how fast it gets there. */
+const POSES = {
+  out: { reach: 1, sink: 0, duration: 700 },
+  hidden: { reach: 0.2, sink: 0.055, duration: 180 },
+  peeking: { reach: 0.62, sink: 0.04, duration: 600 },
+};
+
+const EYES = [
+  { art: BACK_EYE, sway: SWAY_BACK_EYE, layer: layerAbout(118, 60) },
+  { art: FRONT_EYE, sway: SWAY_FRONT_EYE, layer: layerAbout(130, 60) },
+];
+
+export type Pose = keyof typeof POSES;
+
+interface Props {
+  width: number;
+  isMoving: boolean;
+  pose?: Pose;
+  atSea?: boolean;
+}
+
+export const Snail = memo(function Snail({
+  width,
+  isMoving,
+  pose = 'out',
+  atSea = false,
+}: Props) {
+  const { reach, sink, duration } = POSES[pose];
+  const easing = {
+    transitionProperty: 'transform',
+    transitionDuration: useReducedMotion() ? 0 : duration,
+  } as const;
+  const isCrawling = isMoving && !atSea && pose === 'out';
+
+  return (
+    <Motion move={isMoving && atSea && ROCK} style={canvasOfWidth(width)}>
+      <Vessel atSea={atSea}>
+        <Animated.View
+          testID="snail-body"
+          style={[styles.retreat, easing, { transform: [{ scale: reach }] }]}
+        >
+          <Motion move={isCrawling && STRETCH} style={styles.foot}>
+            {EYES.map(({ art, sway, layer }, index) => (
+              <Motion key={index} move={isMoving && sway} style={layer}>
+                <Drawing strokes={art.open} />
+                <Motion move={isMoving && BLINK} style={[layer, styles.eyelid]}>
+                  <Drawing strokes={art.shut} />
+                </Motion>
+              </Motion>
+            ))}
+            <Drawing strokes={BODY} />
+          </Motion>
+        </Animated.View>
+        <Animated.View
+          style={[
+            styles.retreat,
+            easing,
+            { transform: [{ translateY: sink * width }] },
+          ]}
+        >
+          <Motion move={isCrawling && HAUL} style={styles.retreat}>
+            <Drawing strokes={SHELL} />
+            <Drawing strokes={CARGO} />
+          </Motion>
+        </Animated.View>
+      </Vessel>
+    </Motion>
+  );
+});
+
+const styles = StyleSheet.create({
+  retreat: layerAbout(70, 112),
+  foot: layerAbout(40, 118),
+  eyelid: { opacity: 0 },
+});

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { colors, size, space } from '@/src/theme';
+import { Icon } from './icon';
+import { Text } from './text';
+
+interface Props {
+  isOffline: boolean;
+  children: ReactNode;
+}
+
+/** The phone-width column around every screen, clear of the system bars and the keyboard. */
+export function Frame({ isOffline, children }: Props) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.window}>
+      <SafeAreaView role="main" style={styles.column}>
+        <View aria-live="polite">
+          {isOffline && (
+            <View style={styles.offline}>
+              <Icon name="cloud-offline-outline" size={16} tone="paper" />
+              <Text variant="label" tone="paper">
+                Offline
+              </Text>
+            </View>
+          )}
+        </View>
+        <View style={styles.content}>{children}</View>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.surface },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: size.column,
+    backgroundColor: colors.paper,
+  },
+  content: { flex: 1 },
+  offline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.xs,
+    backgroundColor: colors.softInk,
+  },
+});

@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Touchable } from './touchable';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => unknown;
+}
+
+export function IconButton({ icon, label, onPress }: Props) {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      <Icon name={icon} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,81 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '@/src/theme';
+import { SectionTitle } from './section-title';
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+interface Entry {
+  key: string;
+  /** Rows of one kind reuse each other's views. */
+  kind: string;
+  render: () => ReactElement;
+}
+
+interface Section<Item> {
+  title?: string;
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  kindOf?: (item: Item) => string;
+  render: (item: Item) => ReactElement;
+}
+
+/** A titled run of rows. With no items it has no title either. */
+export function section<Item>({
+  title = '',
+  items,
+  keyOf,
+  kindOf,
+  render,
+}: Section<Item>): Entry[] {
+  const rows = items.map((item) => ({
+    key: title + keyOf(item),
+    kind: kindOf?.(item) ?? title,
+    render: () => render(item),
+  }));
+  if (!title || rows.length === 0) return rows;
+  return [
+    {
+      key: title,
+      kind: 'title',
+      render: () => <SectionTitle>{title}</SectionTitle>,
+    },
+    ...rows,
+  ];
+}
+
+type Passed = Pick<
+  FlashListProps<Entry>,
+  | 'ListHeaderComponent'
+  | 'ListEmptyComponent'
+  | 'ListFooterComponent'
+  | 'onEndReached'
+>;
+
+interface Props extends Passed {
+  sections: Entry[][];
+  onRefresh?: () => Promise<unknown>;
+}
+
+export function List({ sections, onRefresh, ...rest }: Props) {
+  return (
+    <FlashList
+      {...rest}
+      {...usePullToRefresh(onRefresh)}
+      data={sections.flat()}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => entry.kind}
+      renderItem={({ item }) => item.render()}
+      // New rows come in at the top, and must not land out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReachedThreshold={2}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The last row scrolls clear of a floating button.
+  content: { paddingHorizontal: space.gutter, paddingBottom: 96 },
+});

@@ -1,0 +1,30 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { colors, type, type Tone } from '@/src/theme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof type;
+  tone?: Tone;
+  /** Left by default, or a right-to-left name would jump to the far side of its row. */
+  align?: 'left' | 'center' | 'right' | 'auto';
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  align = 'left',
+  style,
+  ...rest
+}: Props) {
+  return (
+    <NativeText
+      {...rest}
+      style={[
+        styles[variant],
+        { color: colors[tone], textAlign: align },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create(type);

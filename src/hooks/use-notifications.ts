@@ -1,0 +1,55 @@
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { explain } from '@/domain/refusals';
+import { notifier } from '@/src/services/alerts/notifier';
+import { useUpdateProfile } from './use-account';
+import { showNote } from './use-banner';
+import { useMember } from './use-member';
+
+// Asked again on each return to the app, since the system's settings may have changed it.
+export const permissionQuery = queryOptions({
+  queryKey: ['notification-permission'],
+  queryFn: () => notifier.permission(),
+  staleTime: 0,
+  networkMode: 'always',
+});
+
+/** On means both the account's switch and this device's permission. Undefined until that is known. */
+export function useAreNotificationsOn() {
+  const { notificationsOn } = useMember().profile;
+  const permission = useQuery(permissionQuery).data;
+  return permission && notificationsOn && permission === 'granted';
+}
+
+/** Call it only from a tap: switching on may show the system's permission prompt. */
+export function useSwitchNotifications() {
+  const { notificationsOn } = useMember().profile;
+  const queryClient = useQueryClient();
+  const updateProfile = useUpdateProfile();
+
+  async function seekPermission() {
+    const permission = await notifier.permission();
+    if (permission === 'askable') await notifier.ask();
+    if (permission === 'blocked') {
+      if (notifier.openSettings) await notifier.openSettings();
+      else
+        showNote(
+          'Your browser blocks notifications. Allow them in its settings for this site',
+        );
+    }
+    await queryClient.invalidateQueries(permissionQuery);
+  }
+
+  return useMutation({
+    async mutationFn(isOn: boolean) {
+      if (isOn) await seekPermission();
+      if (isOn !== notificationsOn)
+        await updateProfile.mutateAsync({ notificationsOn: isOn });
+    },
+    onError: (error) => showNote(explain(error)),
+  });
+}

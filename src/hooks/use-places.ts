@@ -1,0 +1,78 @@
+import { useQuery } from '@tanstack/react-query';
+import { useDeferredValue, useEffect, useMemo } from 'react';
+import type { Whereabouts } from '@/domain/journey';
+import { homeCityOf, type City, type Envelope } from '@/domain/models';
+import { SECOND } from '@/domain/time';
+import { progressAt } from '@/domain/travel';
+import { within } from '@/src/lib/async';
+import { loadAtlas, type Town } from '@/src/services/atlas';
+import { firstScreen } from '@/src/services/first-screen';
+import { locateTown, mayLocate } from '@/src/services/location';
+import { useMember } from './use-member';
+
+export type { Town };
+
+export const useAtlas = (isNeeded = true) =>
+  useQuery({
+    queryKey: ['atlas'],
+    queryFn: () => firstScreen.then(loadAtlas),
+    enabled: isNeeded,
+    networkMode: 'offlineFirst',
+    structuralSharing: false,
+    gcTime: Infinity,
+  });
+
+export function useTownSearch(typed: string) {
+  const query = useAtlas();
+  const atlas = query.data;
+  // Deferred, so that a keystroke is drawn before its results are.
+  const text = useDeferredValue(typed);
+  useEffect(() => void atlas?.prepareSearch(), [atlas]);
+  const towns = useMemo(() => atlas?.searchTowns(text), [atlas, text]);
+  return { query, towns, isCurrent: text === typed };
+}
+
+/** Looks afresh each time a screen opens. The data is null when the device cannot or may not tell. */
+export const useCurrentTown = (promptPatience: number) =>
+  useQuery({
+    queryKey: ['current-town'],
+    async queryFn() {
+      const town = await within(promptPatience, mayLocate())
+        .then((isAllowed) => (isAllowed ? locateTown() : undefined))
+        .catch(() => undefined);
+      return town ?? null;
+    },
+    networkMode: 'always',
+    gcTime: 0,
+  });
+
+export interface Origin {
+  city: City;
+  source: 'searching' | 'device' | 'home';
+}
+
+export function useOrigin(): Origin {
+  const home = homeCityOf(useMember().profile);
+  const { data: town, isPending } = useCurrentTown(5 * SECOND);
+  if (town) return { city: town, source: 'device' };
+  return { city: home, source: isPending ? 'searching' : 'home' };
+}
+
+/** What the atlas knows of a letter's journey. Undefined until it has loaded. */
+export function useWhereabouts(
+  envelope: Envelope | undefined,
+  now: number,
+): Whereabouts | undefined {
+  const atlas = useAtlas().data;
+  const waypoints = useMemo(
+    () => envelope && atlas?.waypointsOf(envelope),
+    [atlas, envelope],
+  );
+  if (!envelope || !atlas || !waypoints) return undefined;
+  const progress = progressAt(envelope, now);
+  return {
+    waypoints,
+    place: atlas.placeAt(envelope, progress),
+    isNight: atlas.isNightAt(envelope, progress, now),
+  };
+}

@@ -1,0 +1,92 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import type { Input } from '@/domain/api';
+import { handle as handleField } from '@/domain/fields';
+import {
+  isHandleFree,
+  similarHandles,
+  type Availability,
+} from '@/domain/handles';
+import { Refusal } from '@/domain/refusals';
+import { call } from '@/src/services/api';
+import { serverNow } from '@/src/services/clock';
+import { askDatabase } from '@/src/services/firebase';
+import { endSession } from '@/src/services/session';
+import {
+  clearProgress,
+  noteProgress,
+  signUpStore,
+} from '@/src/services/sign-up';
+
+const TYPING_PAUSE = 250;
+const SUGGESTIONS = 3;
+const handleKey = ['handle'];
+
+const isFree = async (handle: string) =>
+  isHandleFree(
+    await askDatabase((database) => database.readHandleClaim(handle)),
+    serverNow(),
+  );
+
+function availabilityOf(check: UseQueryResult<boolean>): Availability {
+  if (check.data !== undefined) return check.data ? 'free' : 'taken';
+  if (check.isError || check.isPaused) return 'unreachable';
+  return check.isFetching ? 'checking' : 'unasked';
+}
+
+/** Each answer is filed under its own handle, so a slow one never shows beside newer text. */
+export function useHandleCheck(typed: string, displayName: string) {
+  const handle = handleField.safeParse(typed).data ?? '';
+  const check = useQuery({
+    queryKey: [...handleKey, handle],
+    async queryFn({ signal }) {
+      await new Promise((resolve) => setTimeout(resolve, TYPING_PAUSE));
+      return !signal.aborted && isFree(handle);
+    },
+    enabled: handle !== '',
+    gcTime: 0,
+  });
+  const suggestions = useQuery({
+    queryKey: [...handleKey, handle, 'suggestions'],
+    async queryFn() {
+      const candidates = similarHandles(handle, displayName);
+      const free = await Promise.all(candidates.map(isFree));
+      return candidates.filter((_, index) => free[index]).slice(0, SUGGESTIONS);
+    },
+    enabled: check.data === false,
+    gcTime: 0,
+  });
+  return {
+    availability: availabilityOf(check),
+    suggestions: suggestions.data ?? [],
+  };
+}
+
+async function chooseNames(names: Omit<Input<'createProfile'>, 'city'>) {
+  if (!(await isFree(names.handle))) throw new Refusal('handle-taken');
+  noteProgress({ names });
+}
+
+export function useSignUp() {
+  const queryClient = useQueryClient();
+  const { names } = useStore(signUpStore);
+  const createProfile = useMutation({
+    mutationFn: (profile: Input<'createProfile'>) =>
+      call('createProfile', profile),
+    onError: () => void queryClient.resetQueries({ queryKey: handleKey }),
+  });
+  return { names, chooseNames, createProfile, startOver: () => endSession() };
+}
+
+/** Forgets the sign-up, and hands over the invite that led to it, if one did. */
+export function useFinishedSignUp() {
+  const [{ invite }] = useState(signUpStore.getState);
+  useEffect(() => void clearProgress(), []);
+  return { invite };
+}

@@ -1,0 +1,72 @@
+import dayjs from 'dayjs';
+import { DAY, HOUR, MINUTE } from '@/domain/time';
+
+const clock = new Intl.DateTimeFormat(undefined, { timeStyle: 'short' });
+const dayInYear = new Intl.DateTimeFormat(undefined, {
+  day: 'numeric',
+  month: 'short',
+});
+const fullDate = new Intl.DateTimeFormat(undefined, {
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+});
+const wholeNumber = new Intl.NumberFormat(undefined, {
+  maximumFractionDigits: 0,
+});
+
+const NEARBY_DAYS: Record<number, string> = {
+  [-1]: 'Yesterday',
+  0: 'Today',
+  1: 'Tomorrow',
+};
+
+export const formatNumber = (value: number) => wholeNumber.format(value);
+
+export function formatDay(time: number, now: number) {
+  const daysAhead = Math.round(
+    dayjs(time).startOf('day').diff(dayjs(now).startOf('day'), 'day', true),
+  );
+  return (
+    NEARBY_DAYS[daysAhead] ??
+    (dayjs(time).isSame(now, 'year') ? dayInYear : fullDate).format(time)
+  );
+}
+
+export function formatMoment(
+  time: number,
+  now: number,
+  position?: 'mid-sentence',
+) {
+  const day = formatDay(time, now);
+  const isWord = Object.values(NEARBY_DAYS).includes(day);
+  return `${position && isWord ? day.toLowerCase() : day}${isWord ? '' : ','} ${clock.format(time)}`;
+}
+
+/** Leaves the day out when it is today. */
+export const formatTime = (time: number, now: number) =>
+  dayjs(time).isSame(now, 'day') ? clock.format(time) : formatMoment(time, now);
+
+const split = (duration: number) => ({
+  days: Math.floor(duration / DAY),
+  hours: Math.floor((duration % DAY) / HOUR),
+  minutes: Math.floor((duration % HOUR) / MINUTE),
+});
+
+/** Rounded up, so that a sealed letter never shows zero. */
+export function formatCountdown(remaining: number) {
+  const { days, hours, minutes } = split(
+    Math.ceil(remaining / MINUTE) * MINUTE,
+  );
+  if (days > 0) return `${days} d ${hours} h`;
+  return hours > 0
+    ? `${hours} h ${String(minutes).padStart(2, '0')} min`
+    : `${minutes} min`;
+}
+
+export function formatRoughly(duration: number) {
+  const { days, hours } = split(Math.round(duration / HOUR) * HOUR);
+  return [days > 0 && `${days} d`, hours > 0 && `${hours} h`]
+    .filter(Boolean)
+    .join(' ');
+}

@@ -1,0 +1,59 @@
+import {
+  BackgroundTaskResult,
+  registerTaskAsync,
+  unregisterTaskAsync,
+} from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+import type { Notice } from '@/domain/notices';
+import { SECOND } from '@/domain/time';
+import { within } from '@/src/lib/async';
+import { fetchMailbox } from '../api';
+import { syncClock } from '../clock';
+import { markFirstScreen } from '../first-screen';
+import { storedMember } from '../session';
+import { notifier } from './notifier';
+import { pushGateway, syncToken } from './push-gateway';
+import { settleAlerts } from './settle';
+
+const TASK = 'look-for-letters';
+const SHORTEST_INTERVAL_MINUTES = 15;
+
+function readNotices(userId: string) {
+  let stop = () => {};
+  const notices = new Promise<Notice[]>((resolve) => {
+    stop = pushGateway(userId).onReceive(resolve);
+  });
+  return within(20 * SECOND, notices).finally(stop);
+}
+
+async function lookForLetters() {
+  const userId = (await storedMember())?.userId;
+  if (!userId) return keepLookingInBackground(false);
+
+  // No screen will be drawn, so nothing may wait for one.
+  markFirstScreen();
+  const [mailbox] = await Promise.all([fetchMailbox(), syncClock()]);
+  const notices = await readNotices(userId);
+
+  // Read again: by now the profile has come from the server.
+  const member = await storedMember();
+  if (!member) return;
+  const enabled =
+    member.profile.notificationsOn &&
+    (await notifier.permission()) === 'granted';
+  await settleAlerts(userId, { enabled, mailbox, notices });
+  await syncToken(member);
+}
+
+// At the top level, because the system starts the task without mounting the app.
+defineTask(TASK, () =>
+  lookForLetters().then(
+    () => BackgroundTaskResult.Success,
+    () => BackgroundTaskResult.Failed,
+  ),
+);
+
+export const keepLookingInBackground = (isWanted: boolean): Promise<void> =>
+  isWanted
+    ? registerTaskAsync(TASK, { minimumInterval: SHORTEST_INTERVAL_MINUTES })
+    : unregisterTaskAsync(TASK);

@@ -1,0 +1,49 @@
+import * as z from 'zod/mini';
+import type { PushGateway } from '@/domain/notices';
+import { DAY } from '@/domain/time';
+import { randomId } from '@/src/lib/random-id';
+import { slot } from '../device/storage';
+import { askDatabase, watchDatabase } from '../firebase';
+import type { Member } from '../session';
+import { readLedger } from './ledger';
+import { notifier } from './notifier';
+
+const tokenSlot = (userId: string) => slot(userId, 'push-token', z.string());
+
+/** The vendorless gateway: a token only says that some device wants notices. */
+export const pushGateway = (
+  userId: string,
+): Pick<PushGateway, 'register' | 'onReceive'> => ({
+  async register() {
+    if ((await notifier.permission()) !== 'granted') return null;
+    const token = (await tokenSlot(userId).read()) ?? randomId();
+    await tokenSlot(userId).write(token);
+    return token;
+  },
+
+  onReceive(handler) {
+    // Older notices have been dealt with, and reading them again would cost more with every letter.
+    const watching = readLedger(userId).then(({ asOf }) =>
+      watchDatabase((database, onError) =>
+        database.watchNotices(userId, asOf - DAY, handler, onError),
+      ),
+    );
+    return () => void watching.then((stop) => stop());
+  },
+});
+
+const storeToken = (userId: string, pushToken: string | null) =>
+  askDatabase((database) => database.updateProfile(userId, { pushToken }));
+
+export const releaseToken = (userId: string) => storeToken(userId, null);
+
+export const holdsToken = async ({ userId, profile }: Member) =>
+  profile.pushToken === (await tokenSlot(userId).read());
+
+/** Another device's token is left alone: any token makes the server write notices for all of them. */
+export async function syncToken(member: Member) {
+  const token = await pushGateway(member.userId).register();
+  if (token && !member.profile.pushToken)
+    await storeToken(member.userId, token);
+  if (!token && (await holdsToken(member))) await releaseToken(member.userId);
+}

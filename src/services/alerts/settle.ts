@@ -1,0 +1,43 @@
+import { AppState } from 'react-native';
+import { reconcile, type Alert, type Situation } from '@/domain/alerts';
+import { serverNow } from '../clock';
+import { sessionStore } from '../session';
+import { readLedger, writeLedger } from './ledger';
+import { notifier } from './notifier';
+
+type Facts = Pick<Situation, 'enabled' | 'mailbox' | 'notices'>;
+
+/** For a run that may not alert: it needs nothing from the server to cancel every alarm. */
+export const SILENCE: Facts = {
+  enabled: false,
+  mailbox: { now: -1, incoming: [] },
+  notices: [],
+};
+
+/** Carries out the reconciler's plan. An alert goes to `showInApp` while the app is in front. */
+export const settleAlerts = (
+  userId: string,
+  facts: Facts,
+  showInApp?: (alert: Alert) => void,
+) =>
+  notifier.inTurn(async () => {
+    const session = sessionStore.getState();
+    if (session.status !== 'ready' || session.member.userId !== userId) return;
+
+    const plan = reconcile({
+      ...facts,
+      ledger: await readLedger(userId),
+      armed: await notifier.armed(),
+      alarmSlots: notifier.alarmSlots,
+      now: serverNow(),
+      deviceNow: Date.now(),
+    });
+
+    for (const letterId of plan.cancel) await notifier.cancel(letterId);
+    for (const { letterId, delay } of plan.schedule)
+      await notifier.schedule(letterId, delay);
+    if (plan.show && showInApp && AppState.currentState === 'active')
+      showInApp(plan.show);
+    else if (plan.show) await notifier.present(plan.show);
+    await writeLedger(userId, plan.ledger);
+  });

@@ -1,0 +1,10 @@
+/** What a phone and a browser each do in their own way. Every watcher returns how to stop. */
+export interface DevicePlatform {
+  /** Calls the handler at once, and on each change. */
+  watchNetwork(handler: (isOnline: boolean) => void): () => void;
+  /** Storage written by another tab. */
+  watchStorage?(handler: () => void): () => void;
+  /** Present where the crash reporter is a download, which errors must wait for. */
+  watchUncaughtErrors?(handler: (error: unknown) => void): () => void;
+  restart(): void;
+}

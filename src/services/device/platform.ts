@@ -1,0 +1,12 @@
+import { addEventListener, configure } from '@react-native-community/netinfo';
+import { reloadAppAsync } from 'expo';
+import type { DevicePlatform } from './platform-types';
+
+// NetInfo would otherwise poll a third party's address.
+configure({ reachabilityShouldRun: () => false });
+
+export const platform: DevicePlatform = {
+  watchNetwork: (handler) =>
+    addEventListener(({ isConnected }) => handler(isConnected !== false)),
+  restart: () => void reloadAppAsync(),
+};

@@ -1,0 +1,94 @@
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  onSnapshot,
+  query,
+  runTransaction,
+  Timestamp,
+  where,
+  type DocumentData,
+} from 'firebase/firestore';
+import type { ChangeMarks } from '@/domain/api';
+import { handleDocumentId } from '@/domain/handles';
+import { profile, type Profile } from '@/domain/models';
+import type { Notice } from '@/domain/notices';
+import { firestore } from '@/src/lib/firestore';
+
+// Offline, the SDK answers from its empty cache. Only the server's word counts.
+const UNTIL_CONFIRMED = { includeMetadataChanges: true };
+
+const watchDocument = (
+  path: string,
+  handler: (data: DocumentData | undefined) => void,
+  onError: () => void,
+) =>
+  onSnapshot(
+    doc(firestore, path),
+    UNTIL_CONFIRMED,
+    (snapshot) => {
+      if (!snapshot.metadata.fromCache) handler(snapshot.data());
+    },
+    onError,
+  );
+
+export const watchProfile = (
+  userId: string,
+  handler: (state: Profile | 'missing' | 'deleted') => void,
+  onError: () => void,
+) =>
+  watchDocument(
+    `users/${userId}`,
+    (user) => {
+      if (!user) handler('missing');
+      else handler('deletedAt' in user ? 'deleted' : profile.parse(user));
+    },
+    onError,
+  );
+
+export const watchMarks = (
+  userId: string,
+  handler: (marks: ChangeMarks) => void,
+  onError: () => void,
+) =>
+  watchDocument(`changes/${userId}`, (marks) => handler(marks ?? {}), onError);
+
+export const watchNotices = (
+  userId: string,
+  since: number,
+  handler: (notices: Notice[]) => void,
+  onError: () => void,
+) =>
+  onSnapshot(
+    query(
+      collection(firestore, `users/${userId}/notices`),
+      where('createdAt', '>', Timestamp.fromMillis(since)),
+    ),
+    UNTIL_CONFIRMED,
+    ({ metadata, docs }) => {
+      if (!metadata.fromCache)
+        handler(docs.map((notice) => notice.data() as Notice));
+    },
+    onError,
+  );
+
+/** A transaction fails when offline, where a plain write would wait in a queue for ever. */
+export const updateProfile = (userId: string, fields: Partial<Profile>) =>
+  runTransaction(
+    firestore,
+    (transaction) =>
+      Promise.resolve(
+        void transaction.update(doc(firestore, 'users', userId), fields),
+      ),
+    { maxAttempts: 1 },
+  );
+
+export async function readHandleClaim(handle: string) {
+  const claim = await getDocFromServer(
+    doc(firestore, 'handles', handleDocumentId(handle)),
+  );
+  if (!claim.exists()) return undefined;
+  return {
+    heldUntil: (claim.get('heldUntil') as Timestamp | null)?.toMillis() ?? null,
+  };
+}

@@ -1,0 +1,16 @@
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+
+void preventAutoHideAsync();
+
+let announce: () => void;
+
+/** Code that the first screen does not need waits for this. */
+export const firstScreen = new Promise<void>((resolve) => {
+  announce = resolve;
+});
+
+export function markFirstScreen() {
+  hide();
+  // Long enough for the screen to be painted first.
+  setTimeout(announce, 100);
+}

@@ -1,0 +1,114 @@
+import * as z from 'zod/mini';
+import { createStore } from 'zustand/vanilla';
+import { profile, type Profile } from '@/domain/models';
+import { createQueue } from '@/src/lib/async';
+import { notifier } from './alerts/notifier';
+import { restoreClock } from './clock';
+import { slot, wipe } from './device/storage';
+import { isDraftSlot } from './drafts';
+import { askServer, watchDatabase, watchServer } from './firebase';
+import { clearProgress, restoreProgress } from './sign-up';
+
+export interface Member {
+  userId: string;
+  profile: Profile;
+}
+
+export type Session =
+  | { status: 'starting' | 'signed-out' | 'connecting' | 'no-profile' }
+  | { status: 'ready'; member: Member };
+
+export const sessionStore = createStore<Session>(() => ({
+  status: 'starting',
+}));
+
+const userSlot = slot('device', 'user', z.string());
+const profileSlot = (userId: string) => slot(userId, 'profile', profile);
+const setSession = (session: Session) => sessionStore.setState(session, true);
+const inOrder = createQueue();
+
+let current: { userId: string; stopWatching: () => void } | undefined;
+
+/** Who was signed in when the app last ran, known without Firebase or the network. */
+export async function storedMember(): Promise<Member | undefined> {
+  const userId = await userSlot.read();
+  const stored = userId && (await profileSlot(userId).read());
+  return stored ? { userId, profile: stored } : undefined;
+}
+
+function onProfile(userId: string, state: Profile | 'missing' | 'deleted') {
+  if (typeof state === 'object') {
+    setSession({ status: 'ready', member: { userId, profile: state } });
+    void profileSlot(userId).write(state);
+  } else if (
+    state === 'deleted' ||
+    sessionStore.getState().status === 'ready'
+  ) {
+    void endSession();
+  } else {
+    setSession({ status: 'no-profile' });
+  }
+}
+
+async function enter(userId: string) {
+  await userSlot.write(userId);
+  const cached = await profileSlot(userId).read();
+  setSession(
+    cached
+      ? { status: 'ready', member: { userId, profile: cached } }
+      : { status: 'connecting' },
+  );
+  const stopWatching = watchDatabase((database, onError) =>
+    database.watchProfile(userId, (state) => onProfile(userId, state), onError),
+  );
+  current = { userId, stopWatching };
+}
+
+async function leave(spare?: (slotName: string) => boolean) {
+  if (!current) return;
+  const { userId, stopWatching } = current;
+  current = undefined;
+  stopWatching();
+  setSession({ status: 'connecting' });
+  await userSlot.clear();
+  await clearProgress();
+  await notifier.inTurn(async () => {
+    await wipe(userId, spare);
+    await notifier.clear();
+  });
+}
+
+const follow = (userId: string | undefined) =>
+  inOrder(async () => {
+    if (userId && userId === current?.userId) return;
+    // Nobody was asked about this ending, so the drafts wait for their writer's return.
+    await leave(isDraftSlot);
+    if (userId) await enter(userId);
+    else setSession({ status: 'signed-out' });
+  });
+
+/** Shows the last session at once. Auth, which first goes to the network, then confirms or ends it. */
+export async function startSession() {
+  const isSigningUp = () => sessionStore.getState().status !== 'ready';
+  const [userId] = await Promise.all([
+    userSlot.read(),
+    restoreClock(),
+    restoreProgress(isSigningUp),
+  ]);
+  await follow(userId);
+  watchServer((server) =>
+    server.watchUserId((confirmed) => void follow(confirmed)),
+  );
+}
+
+/** Signs out and leaves nothing on the device. `lastRequest` runs just before the sign-in is dropped. */
+export const endSession = (lastRequest?: () => Promise<unknown>) =>
+  inOrder(async () => {
+    try {
+      await leave();
+      await lastRequest?.();
+    } finally {
+      await askServer((server) => server.forgetSignIn());
+      setSession({ status: 'signed-out' });
+    }
+  });
