@@ -1,0 +1,58 @@
+import { createHash } from 'node:crypto';
+import { copyFile, readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { build } from 'esbuild';
+import { run } from '../command';
+
+export const QUIET_EXPO = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
+
+const TREE_SHAKING = {
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+  EXPO_UNSTABLE_TREE_SHAKING: '1',
+};
+
+/** With no files to keep, as in development, the worker only handles notifications. */
+export const bundleServiceWorker = (folder: string, files: string[] = []) =>
+  build({
+    entryPoints: ['web/service-worker.ts'],
+    outdir: folder,
+    bundle: true,
+    minify: true,
+    define: {
+      OFFLINE_FILES: JSON.stringify(files),
+      RELEASE: JSON.stringify(
+        createHash('sha256').update(files.join()).digest('hex'),
+      ),
+    },
+  });
+
+export async function exportApp(
+  platform: 'ios' | 'android' | 'web',
+  folder: string,
+  settings: Record<string, string> = {},
+) {
+  // Hermes ships no compiler for Linux on Arm.
+  const bytecode =
+    process.platform === 'linux' && process.arch === 'arm64'
+      ? ['--no-bytecode']
+      : [];
+  await run(
+    'expo',
+    ['export', '--platform', platform, '--output-dir', folder, ...bytecode],
+    {
+      stdio: ['ignore', 'ignore', 'inherit'],
+      env: { ...QUIET_EXPO, ...TREE_SHAKING, ...settings },
+    },
+  );
+  if (platform !== 'web') return;
+
+  const files = (await readdir(folder, { recursive: true })).filter((file) =>
+    /\.(js|png|ttf|ico)$/.test(file),
+  );
+  await bundleServiceWorker(folder, ['/', ...files.map((file) => `/${file}`)]);
+  // Lets links work on static hosts that have no rewrite rules.
+  await copyFile(
+    path.join(folder, 'index.html'),
+    path.join(folder, '404.html'),
+  );
+}

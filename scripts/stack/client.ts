@@ -1,0 +1,146 @@
+import { randomUUID } from 'node:crypto';
+import type { CallName, Input, Output } from '@/domain/api';
+import type { City, Person } from '@/domain/models';
+import { Refusal, type RefusalReason } from '@/domain/refusals';
+import { DATABASE, functionUrl, urlOf } from './target';
+
+export interface Account {
+  userId: string;
+  email: string;
+  idToken: string;
+  refreshToken: string;
+}
+
+export type Player = Account & Person;
+
+interface Reply<Result> {
+  result?: Result;
+  error?: {
+    status: string;
+    message: string;
+    details?: { reason: RefusalReason };
+  };
+}
+
+const sendJson = (
+  url: string,
+  body: unknown,
+  caller?: Pick<Account, 'idToken'> | null,
+  method = 'POST',
+) =>
+  fetch(url, {
+    method,
+    headers: {
+      'content-type': 'application/json',
+      ...(caller && { authorization: `Bearer ${caller.idToken}` }),
+    },
+    body: JSON.stringify(body),
+  });
+
+/** A callable's whole reply, as it comes over the wire. */
+export async function rawCall<Name extends CallName>(
+  caller: Account | null,
+  name: Name,
+  data: unknown,
+) {
+  const response = await sendJson(functionUrl(name), { data }, caller);
+  return {
+    status: response.status,
+    ...((await response.json()) as Reply<Output<Name>>),
+  };
+}
+
+export async function call<Name extends CallName>(
+  caller: Account | null,
+  name: Name,
+  input: Input<Name>,
+) {
+  const { result, error } = await rawCall(caller, name, input);
+  if (error?.details) throw new Refusal(error.details.reason, error.message);
+  if (!result) throw new Error(`${name}: ${error?.status} ${error?.message}`);
+  return result;
+}
+
+interface Mail {
+  to: { address: string }[];
+  time: string;
+  text?: string;
+}
+
+export const codeIn = (mail: Pick<Mail, 'text'> | undefined) =>
+  mail?.text?.match(/\d{6}/)?.[0] ?? '';
+
+/** Oldest first. */
+export async function mailTo(email: string) {
+  const caught = (await (
+    await fetch(`${urlOf('mailPage')}/api/email`)
+  ).json()) as Mail[];
+  return caught
+    .filter(({ to }) => to.some(({ address }) => address === email))
+    .sort((a, b) => a.time.localeCompare(b.time));
+}
+
+export const latestCode = async (email: string) =>
+  codeIn((await mailTo(email)).at(-1));
+
+export async function callAuth(action: string, body: object) {
+  const url = `${urlOf('auth')}/identitytoolkit.googleapis.com/v1/accounts:${action}?key=local`;
+  const response = await sendJson(url, { ...body, returnSecureToken: true });
+  const { idToken, refreshToken } = (await response.json()) as Account;
+  const claims = JSON.parse(
+    Buffer.from(idToken.split('.')[1] ?? '', 'base64url').toString(),
+  ) as { sub: string };
+  return { userId: claims.sub, idToken, refreshToken };
+}
+
+export async function signIn(email: string): Promise<Account> {
+  await call(null, 'requestCode', { email });
+  const { token } = await call(null, 'verifyCode', {
+    email,
+    code: await latestCode(email),
+  });
+  return { email, ...(await callAuth('signInWithCustomToken', { token })) };
+}
+
+export async function signUp(
+  handle: string,
+  displayName: string,
+  city: City,
+): Promise<Player> {
+  const account = await signIn(`${handle}@example.com`);
+  await call(account, 'createProfile', { handle, displayName, city });
+  return { ...account, handle, displayName };
+}
+
+export async function befriend(asker: Player, friend: Player) {
+  await call(asker, 'requestConnection', { handle: friend.handle });
+  await call(friend, 'respondConnection', {
+    userId: asker.userId,
+    action: 'accept',
+  });
+}
+
+export async function send(
+  from: Player,
+  to: Pick<Player, 'userId'>,
+  body: string,
+) {
+  const { letter } = await call(from, 'sendLetter', {
+    letterId: randomUUID(),
+    recipientId: to.userId,
+    body,
+  });
+  return letter;
+}
+
+/** Stores a push token through the rules, as the app does once it has permission. */
+export async function registerDevice(player: Player) {
+  const url = `${urlOf('firestore')}/v1/${DATABASE}/documents/users/${player.userId}?updateMask.fieldPaths=pushToken`;
+  const response = await sendJson(
+    url,
+    { fields: { pushToken: { stringValue: randomUUID() } } },
+    player,
+    'PATCH',
+  );
+  if (!response.ok) throw new Error(await response.text());
+}

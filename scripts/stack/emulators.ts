@@ -1,0 +1,123 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, openSync } from 'node:fs';
+import { copyFile, readFile, symlink, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { LOCAL_PROJECT } from '@/domain/settings';
+import { findOnPath, launch, Problem, scratchFolder } from '../command';
+import { bundleFunctions } from '../build/functions';
+import { HOST, ports, urlOf } from './target';
+
+// Not a dependency: a copy in node_modules would shadow one whose emulators are already downloaded.
+const FIREBASE_TOOLS = 'firebase-tools@14.27.0';
+
+export interface EmulatorOptions {
+  bindTo?: string;
+  /** Where data is kept between runs. Without it, nothing is kept. */
+  dataFolder?: string;
+  /** Built and installed functions to run in place of the source. */
+  functionsFolder?: string;
+}
+
+async function functionsFromSource() {
+  const folder = await scratchFolder();
+  await bundleFunctions(folder);
+  await copyFile('functions/package.json', path.join(folder, 'package.json'));
+  await symlink(
+    path.resolve('node_modules'),
+    path.join(folder, 'node_modules'),
+  );
+  return folder;
+}
+
+/** A throwaway Firebase project, so that stacks on different ports share no file. */
+async function layOutProject({
+  bindTo = HOST,
+  functionsFolder,
+}: EmulatorOptions) {
+  const project = await scratchFolder();
+  const source = functionsFolder ?? (await functionsFromSource());
+  const secrets = [
+    `CODE_SECRET=${randomBytes(32).toString('hex')}`,
+    `SMTP_URL=smtp://${HOST}:${ports.smtp}`,
+    'MAIL_FROM="Slow Letter <post@example.com>"',
+  ];
+  const config = {
+    firestore: { rules: 'firestore.rules' },
+    functions: { source: path.relative(project, source) },
+    emulators: {
+      auth: { host: bindTo, port: ports.auth },
+      firestore: {
+        host: bindTo,
+        port: ports.firestore,
+        websocketPort: ports.firestoreSocket,
+      },
+      functions: { host: bindTo, port: ports.functions },
+      hub: { host: HOST, port: ports.hub },
+      logging: { host: HOST, port: ports.logging },
+      eventarc: { host: HOST, port: ports.eventarc },
+      tasks: { host: HOST, port: ports.tasks },
+      ui: { enabled: false },
+      singleProjectMode: false,
+    },
+  };
+  await writeFile(path.join(source, '.secret.local'), secrets.join('\n'));
+  await writeFile(path.join(project, 'firebase.json'), JSON.stringify(config));
+  await copyFile('firestore.rules', path.join(project, 'firestore.rules'));
+  return project;
+}
+
+export async function startEmulators(options: EmulatorOptions) {
+  const { dataFolder } = options;
+  const project = await layOutProject(options);
+  const logFile = path.join(project, 'emulators.log');
+  const log = openSync(logFile, 'a');
+
+  const args = [
+    'emulators:start',
+    '--only',
+    'auth,firestore,functions',
+    '--project',
+    LOCAL_PROJECT,
+  ];
+  if (dataFolder) args.push('--export-on-exit', dataFolder);
+  if (dataFolder && existsSync(dataFolder)) args.push('--import', dataFolder);
+  const installed = findOnPath('firebase');
+  const emulators = launch(
+    installed ?? 'npx',
+    installed ? args : ['--yes', FIREBASE_TOOLS, ...args],
+    {
+      cwd: project,
+      stdio: ['ignore', log, log],
+      env: {
+        FUNCTIONS_EMULATOR_PARALLEL: '4',
+        FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+        FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
+        // Emulators find each other through a file here, and must not find another stack's.
+        TMPDIR: project,
+      },
+    },
+  );
+
+  const stopped = emulators.ended.then(async () => {
+    const lastLines = (await readFile(logFile, 'utf8')).split('\n').slice(-12);
+    return new Problem(
+      ['The Firebase emulators stopped:', ...lastLines].join('\n'),
+    );
+  });
+  while (!(await readFile(logFile, 'utf8')).includes('All emulators ready')) {
+    const problem = await Promise.race([stopped, sleep(200)]);
+    if (problem) throw problem;
+  }
+  return { stopped, logFile };
+}
+
+export async function saveEmulatorData(dataFolder: string) {
+  const response = await fetch(`${urlOf('hub')}/_admin/export`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ path: dataFolder, initiatedBy: 'timer' }),
+  });
+  if (!response.ok)
+    throw new Error(`The data was not saved: ${await response.text()}`);
+}

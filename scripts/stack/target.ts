@@ -1,0 +1,31 @@
+import { LOCAL_PROJECT, localPorts, REGION } from '@/domain/settings';
+
+export const HOST = '127.0.0.1';
+export const portOffset = Number(process.env.SLOW_LETTER_PORT_OFFSET ?? 0);
+export const ports = localPorts(portOffset);
+
+export const urlOf = (service: keyof typeof ports) =>
+  `http://${HOST}:${ports[service]}`;
+export const functionUrl = (name: string) =>
+  `${urlOf('functions')}/${LOCAL_PROJECT}/${REGION}/${name}`;
+export const DATABASE = `projects/${LOCAL_PROJECT}/databases/(default)`;
+
+// Set unconditionally: no script that imports this can reach a real project.
+Object.assign(process.env, {
+  GCLOUD_PROJECT: LOCAL_PROJECT,
+  GOOGLE_CLOUD_PROJECT: LOCAL_PROJECT,
+  FIRESTORE_EMULATOR_HOST: `${HOST}:${ports.firestore}`,
+  FIREBASE_AUTH_EMULATOR_HOST: `${HOST}:${ports.auth}`,
+  METADATA_SERVER_DETECTION: 'none',
+});
+
+/** The app's settings for this stack, whatever `.env` or the shell holds. */
+export const localAppSettings = (host = HOST) => ({
+  EXPO_NO_DOTENV: '1',
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: '',
+  EXPO_PUBLIC_FIREBASE_API_KEY: '',
+  EXPO_PUBLIC_APP_URL: '',
+  EXPO_PUBLIC_SENTRY_DSN: '',
+  EXPO_PUBLIC_EMULATOR_HOST: host,
+  EXPO_PUBLIC_PORT_OFFSET: String(portOffset),
+});

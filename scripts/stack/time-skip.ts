@@ -1,0 +1,40 @@
+import { db, runMinuteJob } from './admin';
+import { isDeepStrictEqual } from 'node:util';
+import { Timestamp } from 'firebase-admin/firestore';
+import { TOPICS } from '@/domain/api';
+import { markChanged } from '@/functions/src/store/changes';
+import { allNotices, users } from '@/functions/src/store/collections';
+import { mapFields } from '@/functions/src/store/timestamps';
+
+export async function everyDocument() {
+  const queries = [...(await db.listCollections()), allNotices];
+  const results = await Promise.all(queries.map((query) => query.get()));
+  return results.flatMap(({ docs }) => docs);
+}
+
+export async function moveTimesBack(duration: number) {
+  const batch = db.batch();
+  for (const document of await everyDocument()) {
+    const before = document.data();
+    const after = mapFields(before, (value) =>
+      value instanceof Timestamp
+        ? Timestamp.fromMillis(value.toMillis() - Math.round(duration))
+        : value,
+    );
+    const moved = Object.entries(after).filter(
+      ([field, value]) => !isDeepStrictEqual(value, before[field]),
+    );
+    if (moved.length > 0) batch.update(document.ref, Object.fromEntries(moved));
+  }
+  await batch.commit();
+}
+
+/** As if `duration` had passed: times move, due letters arrive, and open apps fetch again. */
+export async function skipTime(duration: number) {
+  await moveTimesBack(duration);
+  await runMinuteJob();
+  const batch = db.batch();
+  for (const { id } of (await users.select().get()).docs)
+    markChanged(batch, id, ...TOPICS);
+  await batch.commit();
+}
