@@ -38,7 +38,12 @@ export const tidyName = (text: string) =>
 
 /** An address, handle or code, without what keyboards and copying add. */
 export const tidyIdentifier = (text: string) =>
-  text.replace(INVISIBLES, '').normalize('NFKC').trim().toLowerCase();
+  text
+    .replace(INVISIBLES, '')
+    .replace(/[‘’]/g, "'")
+    .normalize('NFKC')
+    .trim()
+    .toLowerCase();
 
 export const tidyDigits = (text: string) =>
   tidyIdentifier(text)

@@ -1,4 +1,4 @@
-import { chromium } from '@playwright/test';
+import { chromium, type Page } from '@playwright/test';
 import { onExit } from './command';
 import { ensureChromium } from './stack/prerequisites';
 
@@ -12,3 +12,16 @@ export async function launchBrowser() {
   onExit(() => browser.close());
   return browser;
 }
+
+/** The last match is the one on top, when a sheet repeats a label of the screen beneath. */
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).last();
+
+export const field = (page: Page, name: string) =>
+  page.getByRole('textbox', { name, exact: true });
+
+export const tap = (page: Page, name: string | RegExp) =>
+  button(page, name).click();
+
+export const openTab = (page: Page, name: string) =>
+  page.getByRole('tab', { name }).click();

@@ -38,11 +38,15 @@ export function runCommand(
   command().then(() => exit(Number(process.exitCode ?? 0)), fail);
 }
 
+type LaunchOptions = Omit<SpawnOptions, 'env'> & {
+  env?: Record<string, string>;
+};
+
 /** Starts a program in its own process group, so that it gets exactly one interrupt: ours. */
 export function launch(
   program: string,
   args: string[],
-  options: SpawnOptions = {},
+  options: LaunchOptions = {},
 ) {
   const child = spawn(program, args, {
     stdio: ['ignore', 'inherit', 'inherit'],
@@ -64,7 +68,7 @@ export function launch(
 export async function run(
   program: string,
   args: string[],
-  options?: SpawnOptions,
+  options?: LaunchOptions,
 ) {
   if (!(await launch(program, args, options).ended))
     throw new Problem(`${[program, ...args].join(' ')} failed.`);

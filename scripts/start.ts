@@ -6,7 +6,7 @@ import { MINUTE } from '@/domain/time';
 import { onExit, Problem, runCommand } from './command';
 import { startStack } from './stack';
 import { auth, runMinuteJob } from './stack/admin';
-import { codeIn } from './stack/client';
+import { codeIn, type Mail } from './stack/client';
 import { startDevServer } from './stack/dev-server';
 import { saveEmulatorData } from './stack/emulators';
 import { addSample, SAMPLE_EMAIL } from './stack/sample';
@@ -50,7 +50,7 @@ async function start() {
   );
   await Promise.all([startDevServer(lanAddress), wantsSample && addSample()]);
 
-  mail.on('new', (caught) =>
+  mail.on('new', (caught: Mail) =>
     console.log(`Sign-in code for ${caught.to[0]?.address}: ${codeIn(caught)}`),
   );
   const { users: sample } = await auth.getUsers([{ email: SAMPLE_EMAIL }]);

@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import snail from '@/assets/snail.png';
 import { api } from '@/domain/api';
@@ -14,16 +15,26 @@ import type { SignInRoutes } from '../routes';
 export function Welcome({
   navigation,
 }: NativeStackScreenProps<SignInRoutes, 'Welcome'>) {
-  const { email: lastEmail, requestCode } = useSignIn();
+  const { email: lastEmail, requestCode, expectCode } = useSignIn();
+  // A request that fails may follow one that worked, or have lost only its reply.
+  const [failedFor, setFailedFor] = useState<string>();
   const form = useSchemaForm({
     schema: api.requestCode.input,
     defaultValues: { email: lastEmail },
     blame: 'email',
     async onSubmit({ email }) {
-      await requestCode(email);
+      await requestCode(email).catch((error: unknown) => {
+        setFailedFor(email);
+        throw error;
+      });
       navigation.navigate('CodeEntry');
     },
   });
+
+  function enterCodeFor(email: string) {
+    expectCode(email);
+    navigation.navigate('CodeEntry');
+  }
 
   return (
     <SignUpStep
@@ -55,6 +66,13 @@ export function Welcome({
       <Note>
         We email you a 6-digit code to sign in. Nobody else sees your address.
       </Note>
+      {failedFor !== undefined && (
+        <Button
+          look="plain"
+          label="I already have a code"
+          onPress={() => enterCodeFor(failedFor)}
+        />
+      )}
     </SignUpStep>
   );
 }

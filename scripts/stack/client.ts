@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { CallName, Input, Output } from '@/domain/api';
-import type { City, Person } from '@/domain/models';
+import type { City, Friend } from '@/domain/models';
 import { Refusal, type RefusalReason } from '@/domain/refusals';
 import { DATABASE, functionUrl, urlOf } from './target';
 
@@ -11,7 +11,7 @@ export interface Account {
   refreshToken: string;
 }
 
-export type Player = Account & Person;
+export type Player = Account & Friend;
 
 interface Reply<Result> {
   result?: Result;
@@ -61,7 +61,7 @@ export async function call<Name extends CallName>(
   return result;
 }
 
-interface Mail {
+export interface Mail {
   to: { address: string }[];
   time: string;
   text?: string;
@@ -109,7 +109,7 @@ export async function signUp(
 ): Promise<Player> {
   const account = await signIn(`${handle}@example.com`);
   await call(account, 'createProfile', { handle, displayName, city });
-  return { ...account, handle, displayName };
+  return { ...account, handle, displayName, city };
 }
 
 export async function befriend(asker: Player, friend: Player) {

@@ -8,9 +8,12 @@ import { noteProgress, signUpStore } from '@/src/services/sign-up';
 /** A code works once, so its token is kept for a retry if the sign-in itself fails. */
 let redeemed: (Input<'verifyCode'> & { token: string }) | undefined;
 
+const expectCode = (email: string) =>
+  noteProgress({ mailed: { email, at: Date.now() } });
+
 async function requestCode(email: string) {
   await call('requestCode', { email });
-  noteProgress({ mailed: { email, at: Date.now() } });
+  expectCode(email);
 }
 
 async function signIn({ email, code }: Input<'verifyCode'>) {
@@ -29,5 +32,5 @@ export function isAwaitingCode() {
 
 export function useSignIn() {
   const email = useStore(signUpStore, ({ mailed }) => mailed?.email ?? '');
-  return { email, requestCode, signIn };
+  return { email, requestCode, expectCode, signIn };
 }

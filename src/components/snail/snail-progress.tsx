@@ -28,5 +28,9 @@ export function SnailProgress({ progress, atSea }: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingTop: SNAIL.height, paddingBottom: space.xs },
+  bar: {
+    paddingTop: SNAIL.height,
+    paddingBottom: space.xs,
+    paddingRight: space.md,
+  },
 });

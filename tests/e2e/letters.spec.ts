@@ -1,0 +1,170 @@
+import {
+  button,
+  call,
+  chooseCity,
+  compose,
+  DAY,
+  db,
+  deviceStorage,
+  expect,
+  field,
+  friends,
+  openTab,
+  OSLO,
+  sealAndSend,
+  see,
+  seedFriends,
+  seedLetters,
+  seeNo,
+  skipTime,
+  tap,
+  test,
+  text,
+} from '../support/phone';
+
+test('a letter is read exactly as it was written', async ({ phone }) => {
+  const [ada, ben] = await friends();
+  const body =
+    '  <b>hi</b> <img src=x onerror=alert(1)>\n\n\n\tمرحبا 李 Zoe\u0308 🐌';
+  const writer = await phone(ada);
+  await compose(writer, 'Ben', body);
+  await sealAndSend(writer);
+  await see(writer, 'Outgoing');
+  await skipTime(DAY);
+
+  const reader = await phone(ben);
+  await tap(reader, /tap to open/);
+  expect(await reader.getByTestId('letter-body').innerText()).toBe(body);
+  await expect(reader.getByTestId('letter-body')).toHaveCSS(
+    'user-select',
+    'text',
+  );
+});
+
+test('5,001 characters are kept but not sent, and 5,000 snails go whole', async ({
+  phone,
+}) => {
+  const page = await phone((await friends())[0]);
+  await compose(page, 'Ben', '🐌'.repeat(5001));
+  await see(page, '1 character too many');
+  await expect(button(page, 'Seal and send')).toBeDisabled();
+  await expect(field(page, 'Your letter')).toHaveValue('🐌'.repeat(5001));
+
+  await page.keyboard.press('Backspace');
+  await sealAndSend(page);
+  await see(page, 'Outgoing');
+  expect((await db.collection('letters').get()).docs[0].get('body')).toBe(
+    '🐌'.repeat(5000),
+  );
+});
+
+test('saving the draft does not disturb Japanese input', async ({ phone }) => {
+  const page = await phone((await friends())[0]);
+  await compose(page, 'Ben', 'Hi ');
+  const keyboard = await page.context().newCDPSession(page);
+  for (const composing of ['て', 'てが', 'てがみ']) {
+    await keyboard.send('Input.imeSetComposition', {
+      text: composing,
+      selectionStart: composing.length,
+      selectionEnd: composing.length,
+    });
+    await expect.poll(() => deviceStorage(page)).toContain(`Hi ${composing}`);
+  }
+  await keyboard.send('Input.insertText', { text: '手紙' });
+  await expect(field(page, 'Your letter')).toHaveValue('Hi 手紙');
+});
+
+test('each friend has a draft, which survives leaving, a reload, a second tab and the friendship', async ({
+  phone,
+}) => {
+  const [ada, ben] = await friends();
+  await seedFriends(ada.userId, [OSLO]);
+  const page = await phone(ada);
+  await compose(page, 'Pal 1', 'For Pal');
+  await tap(page, 'Back');
+  await compose(page, 'Ben', 'For Ben');
+  await page.reload();
+  await expect(field(page, 'Your letter')).toHaveValue('For Ben');
+
+  const secondTab = await page.context().newPage();
+  await secondTab.goto(page.url());
+  await field(secondTab, 'Your letter').fill('For Ben, continued');
+  await expect(field(page, 'Your letter')).toHaveValue('For Ben, continued');
+  await secondTab.close();
+
+  await call(ben, 'respondConnection', {
+    userId: ada.userId,
+    action: 'remove',
+  });
+  for (const [name, draft] of [
+    [/^Pal 1/, 'For Pal'],
+    [/^Ben/, 'For Ben, continued'],
+  ]) {
+    await tap(page, 'Change friend');
+    await see(page, 'Drafts to people no longer connected');
+    await tap(page, name);
+    await expect(field(page, 'Your letter')).toHaveValue(draft);
+  }
+});
+
+test('the trail pages to its end within the storage limit, and filters by an ex-friend', async ({
+  phone,
+}) => {
+  const [ada, ben] = await friends();
+  const [pal] = await seedFriends(ada.userId, [OSLO]);
+  await seedLetters(300, (index) => ({
+    from: ben,
+    to: ada,
+    body: `${index} `.padEnd(5000, '雪'),
+    progress: 2 + index,
+    isOpened: true,
+  }));
+  await seedLetters(1, () => ({
+    from: ada,
+    to: pal,
+    body: 'The oldest',
+    progress: 400,
+    isOpened: true,
+  }));
+  await call(ada, 'respondConnection', {
+    userId: pal.userId,
+    action: 'remove',
+  });
+
+  const page = await phone(ada);
+  await openTab(page, 'Snail Trail');
+  await text(page, /^0 雪/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await see(page, 'The oldest', { timeout: 200 });
+  }).toPass({ intervals: [0] });
+  const stored = await deviceStorage(page);
+  expect(stored).toContain('59 雪');
+  expect(Buffer.byteLength(stored)).toBeLessThan(2_000_000);
+
+  await tap(page, 'Filter by friend: Everyone');
+  await tap(page, /^Pal 1/);
+  await see(page, 'The oldest');
+  await seeNo(page, 'From Ben');
+});
+
+test('Settings changes the name and the home city, and a right-to-left name leaves the @ in place', async ({
+  phone,
+}) => {
+  const [ada, ben] = await friends();
+  const page = await phone(ada);
+  await tap(page, 'Settings');
+  await see(page, /GeoNames/);
+  await tap(page, /^Display name/);
+  await field(page, 'Display name').fill('\u202eنور ');
+  await tap(page, 'Save');
+  await see(page, 'نور');
+  await tap(page, /^Home city/);
+  await chooseCity(page, 'Lisbon');
+  await expect(button(page, 'Home city Lisbon')).toBeVisible();
+
+  const friend = await phone(ben);
+  await openTab(friend, 'Friends');
+  await expect(text(friend, '@ada · Lisbon')).toHaveCSS('direction', 'ltr');
+  await expect(text(friend, 'نور')).toHaveCSS('text-align', 'left');
+});

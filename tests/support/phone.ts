@@ -1,0 +1,98 @@
+import { db, resetWorld } from './world';
+import { test as base, expect } from '@playwright/test';
+import { field, tap } from '@/scripts/browser';
+import { signInOnScreen } from '@/scripts/stack/screen-sign-in';
+
+export * from './world';
+export * from '@/scripts/browser';
+export { expect, signInOnScreen };
+
+export const test = base.extend({
+  /** Opens the app on a fresh device, signed in as `player` if there is one. */
+  async phone({ browser }, provide) {
+    await resetWorld();
+    const contexts = [];
+    const crashes = [];
+    await provide(async (player, { path = '/', prepare, ...options } = {}) => {
+      const context = await browser.newContext({ permissions: [], ...options });
+      contexts.push(context);
+      context.on('weberror', (event) => crashes.push(event.error().message));
+      const page = await context.newPage();
+      await prepare?.(page);
+      await page.goto(path);
+      if (player) {
+        await signInOnScreen(page, player.email);
+        await expect(page.getByRole('tablist')).toBeVisible();
+      }
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(
+      crashes.filter((message) => !message.includes('on purpose')),
+    ).toEqual([]);
+  },
+});
+
+export const locatedAt = ({ lat, lng }) => ({
+  permissions: ['geolocation'],
+  geolocation: { latitude: lat, longitude: lng },
+});
+
+export const NOTIFIABLE = { permissions: ['notifications'] };
+
+export const pushTokenOf = async ({ userId }) =>
+  (await db.doc(`users/${userId}`).get()).get('pushToken');
+
+/** Text that a person can see: the screens beneath the top one stay in the page. */
+export const text = (page, words) =>
+  page
+    .getByText(words, { exact: true })
+    .filter({ visible: true })
+    .and(page.locator(':not([aria-hidden="true"] *)'));
+
+export const see = (page, words, options) =>
+  expect(text(page, words).first()).toBeVisible(options);
+
+export const seeNo = (page, words) => expect(text(page, words)).toHaveCount(0);
+
+export const banner = (page) => page.getByRole('status');
+
+export const deviceStorage = (page) =>
+  page.evaluate(() => JSON.stringify({ ...localStorage }));
+
+export const NO_ANSWER =
+  'Could not reach Slow Letter. Check your connection and try again';
+
+export async function chooseNames(page, handle, displayName) {
+  await field(page, 'Handle').fill(handle);
+  await field(page, 'Display name').fill(displayName);
+  await tap(page, 'Continue');
+}
+
+export async function chooseCity(page, name) {
+  await field(page, 'Search for a city').fill(name);
+  await page.getByRole('button', { name }).first().click();
+  await tap(page, 'Save');
+}
+
+export async function compose(page, friendName, body) {
+  await tap(page, 'Write');
+  await tap(page, new RegExp(`^${friendName}.*@`));
+  await field(page, 'Your letter').fill(body);
+}
+
+export async function sealAndSend(page) {
+  await tap(page, 'Seal and send');
+  await see(page, 'By snail');
+  await tap(page, 'Send it');
+}
+
+/** Headless pages are always visible, so the tab's state is set by hand. */
+export const setHidden = (page, isHidden) =>
+  page.evaluate((hidden) => {
+    Object.defineProperty(document, 'visibilityState', {
+      value: hidden ? 'hidden' : 'visible',
+      configurable: true,
+    });
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+  }, isHidden);

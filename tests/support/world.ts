@@ -1,0 +1,94 @@
+import { db } from '@/scripts/stack/admin';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { LOCAL_PROJECT } from '@/domain/settings';
+import { MINUTE, nextUtcMidnight } from '@/domain/time';
+import { LYON, PARIS } from '@/scripts/stack/cities';
+import { befriend, rawCall, signUp } from '@/scripts/stack/client';
+import { DATABASE, portOffset, urlOf } from '@/scripts/stack/target';
+
+export * from '@/scripts/stack/admin';
+export * from '@/scripts/stack/cities';
+export * from '@/scripts/stack/client';
+export * from '@/scripts/stack/history';
+export * from '@/scripts/stack/time-skip';
+export * from '@/domain/time';
+
+export async function resetWorld() {
+  if (portOffset === 0)
+    throw new Error(
+      'Run tests through "npm test": these ports belong to "npm start".',
+    );
+  // Daily limits start afresh at UTC midnight, which no test should straddle.
+  const untilMidnight = nextUtcMidnight(Date.now()) - Date.now();
+  if (untilMidnight < 2 * MINUTE) await sleep(untilMidnight);
+
+  const stores = [
+    `${urlOf('firestore')}/emulator/v1/${DATABASE}/documents`,
+    `${urlOf('auth')}/emulator/v1/projects/${LOCAL_PROJECT}/accounts`,
+    `${urlOf('mailPage')}/api/email/all`,
+  ];
+  for (const url of stores) {
+    const response = await fetch(url, { method: 'DELETE' });
+    if (!response.ok)
+      throw new Error(`Could not clear ${url}: ${await response.text()}`);
+  }
+}
+
+/** Ada in Lyon and Ben in Paris. */
+export const strangers = () =>
+  Promise.all([signUp('ada', 'Ada', LYON), signUp('ben', 'Ben', PARIS)]);
+
+export async function friends() {
+  const [ada, ben] = await strangers();
+  await befriend(ada, ben);
+  return [ada, ben];
+}
+
+/** The reason for a refusal, `ok`, or the status of any other error. */
+export async function outcomeOf(caller, name, input = {}) {
+  const { error } = await rawCall(caller, name, input);
+  return error ? (error.details?.reason ?? error.status) : 'ok';
+}
+
+export const documentsIn = async (path) =>
+  (await db.collection(path).get()).docs.map((document) => document.data());
+
+export const noticesOf = (player) =>
+  documentsIn(`users/${player.userId}/notices`);
+
+export const times = (count, make) =>
+  Array.from({ length: count }, (_, index) => make(index));
+
+export function tally(values) {
+  const counts = {};
+  for (const value of values) counts[value] = (counts[value] ?? 0) + 1;
+  return counts;
+}
+
+/** Everything that someone can fetch, and every document that the rules let them watch. */
+export async function viewOf(player) {
+  const ask = async (name) => {
+    const { result, error } = await rawCall(player, name, {});
+    return error ?? { ...result, now: undefined };
+  };
+  const read = (path) =>
+    fetch(`${urlOf('firestore')}/v1/${DATABASE}/documents/${path}`, {
+      headers: { authorization: `Bearer ${player.idToken}` },
+    }).then((response) => response.json());
+
+  const [mailbox, trail, connections, correspondents, ...watched] =
+    await Promise.all([
+      ...[
+        'getMailbox',
+        'getTrail',
+        'listConnections',
+        'listCorrespondents',
+      ].map(ask),
+      ...[
+        `users/${player.userId}`,
+        `users/${player.userId}/notices?pageSize=300`,
+        `changes/${player.userId}`,
+      ].map(read),
+    ]);
+  return { mailbox, trail, connections, correspondents, watched };
+}

@@ -1,0 +1,29 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': import.meta.dirname } },
+  test: {
+    testTimeout: 300_000,
+    hookTimeout: 300_000,
+    setupFiles: 'tests/support/seed.ts',
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['{domain,src}/**/*.test.ts'],
+          env: { TZ: 'Europe/Paris', LC_ALL: 'en_GB.UTF-8' },
+        },
+      },
+      {
+        extends: true,
+        // One file at a time: they share a database, and skip its time.
+        test: {
+          name: 'server',
+          include: ['tests/{rules,functions}/*.test.ts'],
+          fileParallelism: false,
+        },
+      },
+    ],
+  },
+});
