@@ -6,7 +6,7 @@ const project = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transform: {
-    '\\.[jt]sx?$': [
+    '\\.m?[jt]sx?$': [
       'babel-jest',
       {
         presets: ['babel-preset-expo'],
@@ -16,7 +16,7 @@ const project = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    'node_modules/(@babel|react|react-test-renderer|scheduler|zod)/',
+    'node_modules/(?!(@?react-native|@?expo|jest-expo|@react-navigation|standard-navigation|@shopify|uuid|uqr|suncalc|d3-|internmap|(geo)?kdbush|tinyqueue|flatqueue))',
   ],
 });
 

@@ -1,6 +1,6 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo } from 'react';
 import { invitePath } from '@/domain/handles';
 import { useAlerts } from '@/src/hooks/use-alerts';
 import { useChanges } from '@/src/hooks/use-changes';
@@ -31,13 +31,6 @@ function KeepInStep() {
   return null;
 }
 
-const withBanners = ({ children }: { children: ReactNode }) => (
-  <>
-    <Banners />
-    {children}
-  </>
-);
-
 export function MemberNavigator({ member }: { member: Member }) {
   const { invite } = useFinishedSignUp();
   const drafts = useStoredData(member.userId);
@@ -52,11 +45,12 @@ export function MemberNavigator({ member }: { member: Member }) {
       <KeepInStep />
       <Navigation
         links={memberLinks}
+        overlay={<Banners />}
         initialState={
           invite ? getStateFromPath(invitePath(invite), memberLinks) : undefined
         }
       >
-        <Stack.Navigator screenOptions={screenOptions} layout={withBanners}>
+        <Stack.Navigator screenOptions={screenOptions}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Compose" component={Compose} />
           <Stack.Screen name="Journey" component={Journey} getId={byLetter} />

@@ -5,6 +5,7 @@ import {
   type NavigationContainerProps,
   type ParamListBase,
 } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { markFirstScreen } from '@/src/hooks/use-launch';
 import { linkPrefixes } from '@/src/lib/links';
 import { colors } from '@/src/theme';
@@ -29,19 +30,33 @@ interface Props<Routes extends ParamListBase> extends Pick<
   'initialState' | 'children'
 > {
   links: LinkingOptions<Routes>['config'];
+  /** Mounted once navigating is possible, so that it can follow the tap that started the app. */
+  overlay?: ReactNode;
 }
 
 export function Navigation<Routes extends ParamListBase>({
   links,
-  ...rest
+  initialState,
+  overlay,
+  children,
 }: Props<Routes>) {
+  const [isReady, setIsReady] = useState(false);
+
+  function onReady() {
+    setIsReady(true);
+    markFirstScreen();
+  }
+
   return (
     <NavigationContainer
-      {...rest}
       theme={theme}
       documentTitle={documentTitle}
       linking={{ prefixes: linkPrefixes, config: links }}
-      onReady={markFirstScreen}
-    />
+      initialState={initialState}
+      onReady={onReady}
+    >
+      {isReady && overlay}
+      {children}
+    </NavigationContainer>
   );
 }

@@ -8,6 +8,8 @@ export async function launchBrowser() {
   const browser = await chromium.launch({
     executablePath: await ensureChromium(),
     handleSIGINT: false,
+    // Nothing in this browser, a baseline app included, may reach another host.
+    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
   });
   onExit(() => browser.close());
   return browser;

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { readSettings } from '@/domain/settings';
 import { exportApp } from './build/app';
 import { bundleFunctions } from './build/functions';
+import { megabytesIn, PHONE_BUDGET_MB } from './build/size';
 import { Problem, runCommand } from './command';
 
 function describeTarget() {
@@ -23,5 +24,9 @@ runCommand(async () => {
   for (const platform of ['web', 'ios', 'android'] as const) {
     console.log(`Exporting dist/${platform}…`);
     await exportApp(platform, `dist/${platform}`);
+    const megabytes = await megabytesIn(`dist/${platform}`);
+    console.log(`dist/${platform} is ${megabytes.toFixed(2)} MB.`);
+    if (platform !== 'web' && megabytes > PHONE_BUDGET_MB)
+      throw new Problem(`That is over the budget of ${PHONE_BUDGET_MB} MB.`);
   }
 });

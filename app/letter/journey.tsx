@@ -13,7 +13,7 @@ import { Page, Screen } from '@/src/components/ui/screen';
 import { usePullToRefresh } from '@/src/components/ui/use-pull-to-refresh';
 import { Waiting } from '@/src/components/ui/waiting';
 import { useIsOnScreen, useNow } from '@/src/hooks/use-clock';
-import { useWhenOnline } from '@/src/hooks/use-device';
+import { unlessOffline } from '@/src/hooks/use-device';
 import { useEnvelope } from '@/src/hooks/use-mailbox';
 import { useMember } from '@/src/hooks/use-member';
 import { useWhereabouts } from '@/src/hooks/use-places';
@@ -29,7 +29,7 @@ export function Journey({ navigation, route }: ScreenProps<'Journey'>) {
   const now = useNow(useMemo(() => envelope && [envelope], [envelope]));
   const whereabouts = useWhereabouts(envelope, now);
   const isOnScreen = useIsOnScreen();
-  const pull = usePullToRefresh(useWhenOnline(query.refetch));
+  const pull = usePullToRefresh(unlessOffline(query.refetch));
   const goBack = () => navigation.goBack();
 
   const isMine = envelope?.from.userId === userId;

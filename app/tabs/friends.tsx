@@ -7,7 +7,7 @@ import { List, section } from '@/src/components/ui/list';
 import { Screen } from '@/src/components/ui/screen';
 import { Waiting } from '@/src/components/ui/waiting';
 import { useFreshConnections } from '@/src/hooks/use-connections';
-import { useWhenOnline } from '@/src/hooks/use-device';
+import { unlessOffline } from '@/src/hooks/use-device';
 import { useLastSeen } from '@/src/hooks/use-last-seen';
 import { useMember } from '@/src/hooks/use-member';
 import { AddFriend } from '../people/add-friend';
@@ -89,7 +89,7 @@ export function Friends({
             ),
           }),
         ]}
-        onRefresh={useWhenOnline(query.refetch)}
+        onRefresh={unlessOffline(query.refetch)}
         ListHeaderComponent={
           <AddFriend
             invited={params?.handle}

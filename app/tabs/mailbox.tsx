@@ -12,7 +12,7 @@ import { List, section } from '@/src/components/ui/list';
 import { Screen } from '@/src/components/ui/screen';
 import { Waiting } from '@/src/components/ui/waiting';
 import { useNow } from '@/src/hooks/use-clock';
-import { useWhenOnline } from '@/src/hooks/use-device';
+import { unlessOffline } from '@/src/hooks/use-device';
 import { useMailbox } from '@/src/hooks/use-mailbox';
 import {
   useAreNotificationsOn,
@@ -99,7 +99,7 @@ export function Mailbox({ navigation }: TabProps<'Mailbox'>) {
             render: (envelope) => rowOf(envelope, false),
           }),
         ]}
-        onRefresh={useWhenOnline(query.refetch)}
+        onRefresh={unlessOffline(query.refetch)}
         ListHeaderComponent={Offer}
         ListEmptyComponent={
           isEmpty ? (

@@ -2,6 +2,8 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { TabBar } from '@/src/components/ui/tab-bar';
 import { useConnections } from '@/src/hooks/use-connections';
 import { screenOptions } from '../navigation';
@@ -9,6 +11,9 @@ import type { TabRoutes } from '../routes';
 import { Friends } from './friends';
 import { Mailbox } from './mailbox';
 import { SnailTrail } from './snail-trail';
+
+// Off by default on the web, where the keyboard would then reach into hidden tabs.
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

@@ -1,3 +1,5 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import subsetFont from 'subset-font';
 import {
   CANVAS,
   PEN,
@@ -33,7 +35,35 @@ const toPath = (stroke: Stroke) => {
   return `<path ${attributes.join(' ')}/>`;
 };
 
+const VENDOR =
+  'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';
+
+const readGlyphs = async (file: string) =>
+  JSON.parse(await readFile(file, 'utf8')) as Record<string, number>;
+
+/** Cuts Ionicons down to the icons that assets/ionicons.json names. */
+async function subsetIconFont() {
+  const wanted = await readGlyphs('assets/ionicons.json');
+  const glyphs = Object.entries(
+    await readGlyphs(`${VENDOR}/glyphmaps/Ionicons.json`),
+  ).filter(([name]) => name in wanted);
+  const characters = String.fromCodePoint(...glyphs.map(([, code]) => code));
+  await writeFile(
+    'assets/ionicons.json',
+    `${JSON.stringify(Object.fromEntries(glyphs), null, 2)}\n`,
+  );
+  await writeFile(
+    'assets/ionicons.ttf',
+    await subsetFont(
+      await readFile(`${VENDOR}/Fonts/Ionicons.ttf`),
+      characters,
+    ),
+  );
+}
+
 runCommand(async () => {
+  await subsetIconFont();
+
   const page = await (await launchBrowser()).newPage();
   const paths = WHOLE_SNAIL.map(toPath).join('');
   const stencil = `<mask id="m">${paths}</mask><rect width="100%" height="100%" fill="white" mask="url(#m)"/>`;

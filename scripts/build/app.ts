@@ -6,6 +6,7 @@ import { run } from '../command';
 
 export const QUIET_EXPO = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
 
+// Expo calls this unstable, so it is used only where the tests run its output: on the web.
 const TREE_SHAKING = {
   EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
   EXPO_UNSTABLE_TREE_SHAKING: '1',
@@ -41,7 +42,11 @@ export async function exportApp(
     ['export', '--platform', platform, '--output-dir', folder, ...bytecode],
     {
       stdio: ['ignore', 'ignore', 'inherit'],
-      env: { ...QUIET_EXPO, ...TREE_SHAKING, ...settings },
+      env: {
+        ...QUIET_EXPO,
+        ...(platform === 'web' && TREE_SHAKING),
+        ...settings,
+      },
     },
   );
   if (platform !== 'web') return;

@@ -14,6 +14,6 @@ AppState.addEventListener('change', (state) =>
 
 export const useIsOnline = () => useDevice((device) => device.isOnline);
 
-/** Withholds an action that, offline, would only wait. */
-export const useWhenOnline = <Action>(action: Action) =>
-  useIsOnline() ? action : undefined;
+/** Offline, a refresh would spin until the network came back. */
+export const unlessOffline = (refresh: () => Promise<unknown>) => async () =>
+  useDevice.getState().isOnline && refresh();

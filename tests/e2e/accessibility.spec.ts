@@ -41,7 +41,7 @@ async function tour(phone, device, inspect) {
   await field(page, 'Handle').fill('juniper');
   await stop('handle', '@juniper_post');
   await chooseNames(page, 'w'.repeat(20), 'W'.repeat(30));
-  await field(page, 'Search for a city').fill('spring');
+  await field(page, 'Search for a city').fill('springfield');
   await stop('city', 'Missouri, United States');
   await tap(page, /^Springfield Missouri/);
   await tap(page, 'Save');

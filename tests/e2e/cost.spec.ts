@@ -57,12 +57,17 @@ test('an open, idle app makes no calls and asks for no reads', async ({
       /us-central1|documents:|addTarget/.test(sent.url() + sent.postData()) &&
       asked.push(sent.url()),
   );
+  await page.waitForTimeout(15_000);
+  expect(asked).toEqual([]);
+
+  // Racing the clock makes Firestore's connection time out and resume, so from here only calls count.
+  const calls = () => asked.filter((url) => !url.includes('/Listen/'));
   await page.clock.runFor(HOUR);
   await see(page, /^9 h \d\d min$/);
-  expect(asked).toEqual([]);
+  expect(calls()).toEqual([]);
 
   await send(ada, ben, 'Something new');
   await expect
-    .poll(() => asked)
+    .poll(calls, { timeout: 120_000 })
     .toEqual([expect.stringContaining('getMailbox')]);
 });

@@ -142,6 +142,10 @@ test('the trail pages to its end within the storage limit, and filters by an ex-
   expect(stored).toContain('59 雪');
   expect(Buffer.byteLength(stored)).toBeLessThan(2_000_000);
 
+  await tap(page, /The oldest/);
+  await tap(page, 'Back');
+  await expect(text(page, 'The oldest')).toBeInViewport();
+
   await tap(page, 'Filter by friend: Everyone');
   await tap(page, /^Pal 1/);
   await see(page, 'The oldest');

@@ -39,6 +39,19 @@ const systemAlerts = (page) =>
     ),
   );
 
+/** Chromium forgets a notification that is listed while it is being shown, so this waits for the ledger. */
+async function sendToHiddenTab(page, from, to) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await setHidden(page, true);
+  const { id } = await send(from, to, 'Hello');
+  await expect
+    .poll(() => deviceStorage(page))
+    .toMatch(new RegExp(`${id}\\W+sent`));
+  await expect.poll(() => systemAlerts(page)).toEqual([ON_ITS_WAY]);
+  await setHidden(page, false);
+  await expect(banner(page)).toBeEmpty();
+}
+
 /** Waits until the reconciler has run on a fresh mailbox, so that silence means something. */
 async function expectQuietRestart(page) {
   const lastRun = async () =>
@@ -99,14 +112,6 @@ test('a hidden tab gets a system notification, whose tap opens the letter or say
 }) => {
   const [ada, ben] = await friends();
   const page = await listeningPhone(phone, ben);
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
-  async function receiveWhileHidden() {
-    await setHidden(page, true);
-    await send(ada, ben, 'Hello');
-    await expect.poll(() => systemAlerts(page)).toEqual([ON_ITS_WAY]);
-    await setHidden(page, false);
-    await expect(banner(page)).toBeEmpty();
-  }
   const tapAlert = () =>
     page
       .context()
@@ -118,12 +123,12 @@ test('a hidden tab gets a system notification, whose tap opens the letter or say
         );
       });
 
-  await receiveWhileHidden();
+  await sendToHiddenTab(page, ada, ben);
   await tapAlert();
   await see(page, 'Sealed until it arrives');
   await tap(page, 'Back');
 
-  await receiveWhileHidden();
+  await sendToHiddenTab(page, ada, ben);
   await call(ada, 'deleteAccount', { confirm: 'DELETE' });
   await tapAlert();
   await see(page, 'That letter is no longer here');
@@ -171,13 +176,9 @@ test('signing out asks about a draft, and leaves nothing for the next account', 
 }) => {
   const [ada, ben] = await friends();
   const page = await listeningPhone(phone, ben);
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await compose(page, 'Ada', 'Unsent');
   await tap(page, 'Back');
-  await setHidden(page, true);
-  await send(ada, ben, 'Hello');
-  await expect.poll(() => systemAlerts(page)).toHaveLength(1);
-  await setHidden(page, false);
+  await sendToHiddenTab(page, ada, ben);
 
   await tap(page, 'Settings');
   await tap(page, 'Sign out');

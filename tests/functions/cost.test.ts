@@ -81,7 +81,7 @@ test.each([30, 3000])(
   },
 );
 
-test('firestore.indexes.json lists exactly the composite indexes that the queries use', async () => {
+test('firestore.indexes.json lists exactly the indexes that the queries use', async () => {
   await viewOf(ada);
   await call(ada, 'blockUser', { userId: ben.userId });
   await call(ada, 'deleteAccount', { confirm: 'DELETE' });
@@ -100,9 +100,18 @@ test('firestore.indexes.json lists exactly the composite indexes that the querie
   const used = (await usage.json()).reports.map(({ index }) =>
     [index.name.split('/')[5], ...describeFields(index.fields)].join(),
   );
-  const { indexes } = JSON.parse(
+  const { indexes, fieldOverrides } = JSON.parse(
     readFileSync('firestore.indexes.json', 'utf8'),
   );
+  // A single field needs declaring only when it is searched across collections.
+  for (const {
+    collectionGroup,
+    fieldPath,
+    indexes: [index],
+  } of fieldOverrides) {
+    if (index?.queryScope === 'COLLECTION_GROUP')
+      indexes.push({ collectionGroup, fields: [{ fieldPath, ...index }] });
+  }
   expect(
     indexes
       .map((index) =>

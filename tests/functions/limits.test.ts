@@ -146,11 +146,18 @@ test('a number too large to be finite is refused', async () => {
 });
 
 test('the functions have logged no code, address or letter text', async () => {
-  const log = readFileSync(process.env.SERVER_LOG, 'utf8');
-  expect(log).toContain('sendLetter');
-  expect(log).not.toMatch(
-    new RegExp(
-      `@example|Private words|\\b(?<!\\.)${await latestCode(ada.email)}\\b`,
-    ),
+  // The Auth emulator prints links of its own to the same file.
+  const log = readFileSync(process.env.SERVER_LOG, 'utf8').replace(
+    /^i .*emulator\/action.*$/gm,
+    '',
   );
+  expect(log.includes('sendLetter')).toBe(true);
+  expect(
+    log.match(
+      new RegExp(
+        `@example|Private words|\\b(?<!\\.)${await latestCode(ada.email)}\\b`,
+        'g',
+      ),
+    ),
+  ).toBeNull();
 });

@@ -1,8 +1,13 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import { StyleSheet, View } from 'react-native';
+import glyphs from '@/assets/ionicons.json';
+import font from '@/assets/ionicons.ttf';
 import { colors, type Tone } from '@/src/theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof glyphs;
+
+// The whole font weighs 390 KB. To use another icon, name it in ionicons.json and run `npm run icons`.
+const Ionicons = createIconSet(glyphs, 'ionicons-subset', font);
 
 interface Props {
   name: IconName;

@@ -1,4 +1,6 @@
+import type { KeyboardEvent } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -11,11 +13,21 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+function clickOnSpace(event: KeyboardEvent<HTMLElement>) {
+  if (event.key !== ' ') return;
+  event.preventDefault();
+  event.currentTarget.click();
+}
+
 /** Whatever can be tapped: thumb-sized, and visibly pressed. */
 export function Touchable({ style, role = 'button', ...rest }: TouchableProps) {
+  // On the web only a button answers the space bar by itself, but tabs and switches must too.
+  const spaceBar = role !== 'button' &&
+    Platform.OS === 'web' && { onKeyDown: clickOnSpace };
   return (
     <Pressable
       {...rest}
+      {...spaceBar}
       role={role}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />

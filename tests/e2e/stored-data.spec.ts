@@ -1,0 +1,103 @@
+import {
+  auth,
+  call,
+  db,
+  deviceStorage,
+  expect,
+  field,
+  NOTIFIABLE,
+  openTab,
+  see,
+  send,
+  signIn,
+  tap,
+  test,
+  banner,
+} from '../support/phone';
+import { readdirSync, readFileSync } from 'node:fs';
+import { Timestamp } from 'firebase-admin/firestore';
+
+// Each file is what one release stored. Add a file when the format changes; never edit one.
+for (const file of readdirSync('tests/stored-data')) {
+  test(`what ${file} holds opens whole`, async ({ phone }) => {
+    const { user, firestore, device } = JSON.parse(
+      readFileSync(`tests/stored-data/${file}`, 'utf8'),
+      (_key, value) =>
+        value?.$timestamp
+          ? Timestamp.fromDate(new Date(value.$timestamp))
+          : value,
+    );
+    await auth.createUser({ ...user, emailVerified: true });
+    for (const [path, data] of Object.entries(firestore))
+      await db.doc(path).set(data);
+    const juniper = await signIn(user.email);
+    const page = await phone(juniper, {
+      ...NOTIFIABLE,
+      serviceWorkers: 'block',
+    });
+
+    await test.step('on the device, with no server to fill gaps', async () => {
+      const server = ({ origin }) => origin !== new URL(page.url()).origin;
+      await page.goto('/metadata.json');
+      await page.route(server, (route) => route.abort());
+      await page.evaluate((rows) => {
+        for (const key of Object.keys(localStorage))
+          if (key.startsWith('slow-letter/')) localStorage.removeItem(key);
+        for (const [key, value] of Object.entries(rows))
+          localStorage.setItem(key, JSON.stringify(value));
+      }, device);
+      await page.goto('/');
+
+      for (const name of ['Ingrid', 'Basile', 'Camille', 'Wren'])
+        await see(page, name);
+      await openTab(page, 'Friends');
+      for (const row of ['@noor_writes', '@camille_r · Lyon', '@moss_post'])
+        await see(page, row);
+      await openTab(page, 'Snail Trail');
+      await tap(page, /From Tomás/);
+      await see(page, /we will decide together/);
+      await tap(page, 'Reply');
+      await expect(field(page, 'Your letter')).toHaveValue('A draft, kept 🐌');
+
+      // The ledger shows in what is not told again.
+      await page.unroute(server);
+      const lastRun = async () =>
+        (await deviceStorage(page)).match(/asOf\D+(\d+)/)[1];
+      const before = await lastRun();
+      await page.goto('/');
+      await expect.poll(lastRun).not.toBe(before);
+      await expect(banner(page)).not.toContainText(
+        /on (its|their) way|4 letters/,
+      );
+    });
+
+    await test.step('in Firestore', async () => {
+      const received = Object.entries(firestore).filter(
+        ([, { recipientId }]) => recipientId === user.uid,
+      );
+      expect(received).toHaveLength(5);
+      for (const [
+        path,
+        { body, senderName, originCity, arrivesAt },
+      ] of received) {
+        const { letter } = await call(juniper, 'openLetter', {
+          letterId: path.split('/')[1],
+        });
+        expect(letter).toMatchObject({
+          body,
+          from: { displayName: senderName },
+          origin: { name: originCity },
+          arrivesAt: arrivesAt.toMillis(),
+        });
+      }
+      expect((await call(juniper, 'getTrail', {})).letters).toHaveLength(5);
+      const lists = await call(juniper, 'listConnections', {});
+      expect(
+        [lists.friends, lists.incoming, lists.sent].map(({ length }) => length),
+      ).toEqual([5, 1, 1]);
+      expect(
+        await send(juniper, lists.friends[0], 'Still friends'),
+      ).toMatchObject({ origin: { name: 'Paris' } });
+    });
+  });
+}
