@@ -1,9 +1,11 @@
 import './src/services/alerts/background-task';
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Root } from './app/root';
 import { startCrashReports } from './src/services/crash-reports';
 import { startSession } from './src/services/session';
 
+void preventAutoHideAsync();
 startCrashReports();
 void startSession();
 registerRootComponent(Root);

@@ -10,6 +10,13 @@ const config = getDefaultConfig(__dirname);
 // them here also stops any bundle whose settings are incomplete.
 config.cacheVersion = JSON.stringify(readSettings(process.env));
 
+// A module runs when it is first used, not at launch.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (...args) => {
+  const { transform } = await getTransformOptions(...args);
+  return { transform: { ...transform, inlineRequires: true } };
+};
+
 // Tree shaking cannot see through zod's namespace imports, and these parts of it
 // (every translation, JSON Schema, the compiler) outweigh React.
 const UNUSED_ZOD =

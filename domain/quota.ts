@@ -1,7 +1,7 @@
 import { utcDayOf } from './time';
 
 /** How many of each an account (for codes, an address) gets per UTC day. */
-export const DAILY_QUOTA = {
+const DAILY_QUOTA = {
   letters: 20,
   requests: 50,
   reports: 10,

@@ -3,7 +3,7 @@ import { Refusal } from './refusals';
 import { MINUTE, SECOND } from './time';
 
 export const CODE_LIFETIME = 10 * MINUTE;
-export const RESEND_PAUSE = 30 * SECOND;
+const RESEND_PAUSE = 30 * SECOND;
 const LOCK_DURATION = 10 * MINUTE;
 const MAX_FAILURES = 5;
 

@@ -21,6 +21,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, or its list would lose its place. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

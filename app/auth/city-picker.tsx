@@ -26,6 +26,29 @@ export function useCityChoice() {
   };
 }
 
+function ChosenTown({
+  town,
+  isLocating,
+}: Omit<ReturnType<typeof useCityChoice>, 'pick'>) {
+  if (town) {
+    return (
+      <Row
+        leading={<Icon name="location" />}
+        title={town.name}
+        subtitle={areaOf(town)}
+        trailing={<Icon name="checkmark-circle" tone="success" />}
+      />
+    );
+  }
+  return (
+    <Row
+      leading={<Icon name="location-outline" tone="quiet" />}
+      title={isLocating ? 'Finding your city…' : 'Location unavailable'}
+      subtitle="You can search for it instead"
+    />
+  );
+}
+
 export function CityPicker({
   choice: { town, isLocating, pick },
 }: {
@@ -41,22 +64,6 @@ export function CityPicker({
 
   return (
     <>
-      {town ? (
-        <Row
-          leading={<Icon name="location" />}
-          title={town.name}
-          subtitle={areaOf(town)}
-          trailing={<Icon name="checkmark-circle" tone="success" />}
-        />
-      ) : (
-        <Row
-          leading={<Icon name="location-outline" tone="quiet" />}
-          title={isLocating ? 'Finding your city…' : 'Location unavailable'}
-          subtitle={
-            isLocating ? 'Or search for it below' : 'Search for your city below'
-          }
-        />
-      )}
       <Field
         label="Search for a city"
         icon="search"
@@ -68,9 +75,12 @@ export function CityPicker({
         onSubmitEditing={() => towns?.[0] && choose(towns[0])}
       />
       {typed.trim() === '' ? (
-        <Note>
-          Friends see your city. Your exact position never reaches us.
-        </Note>
+        <>
+          <ChosenTown town={town} isLocating={isLocating} />
+          <Note>
+            Friends see your city. Your exact position never reaches us.
+          </Note>
+        </>
       ) : (
         <View>
           {!towns && <Waiting query={query} />}

@@ -1,12 +1,11 @@
 import { useMemo } from 'react';
 import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
-import { addressLine } from '@/domain/models';
+import { addressLine, correspondentOf } from '@/domain/models';
 import { hasArrived, isLongHaul } from '@/domain/travel';
 import { AlongTheWay } from '@/src/components/letters/along-the-way';
 import { ArrivedCard } from '@/src/components/letters/arrived-card';
 import { JourneyStatus } from '@/src/components/letters/journey-status';
 import { Facts } from '@/src/components/ui/facts';
-import { Failure } from '@/src/components/ui/failure';
 import { IconButton } from '@/src/components/ui/icon-button';
 import { Note } from '@/src/components/ui/note';
 import { Page, Screen } from '@/src/components/ui/screen';
@@ -46,6 +45,8 @@ export function Journey({ navigation, route }: ScreenProps<'Journey'>) {
   return (
     <Screen
       title={addressLine(envelope, userId)}
+      subtitle={`@${correspondentOf(envelope, userId).handle}`}
+      refreshError={query.error}
       onBack={goBack}
       actions={
         <>
@@ -90,7 +91,7 @@ export function Journey({ navigation, route }: ScreenProps<'Journey'>) {
           {isLongHaul(envelope) &&
             'No letter takes more than seven days, so on a way this long the snail has a tailwind.'}
         </Note>
-        <Failure error={query.error} />
+
         {whereabouts && (
           <AlongTheWay
             envelope={envelope}

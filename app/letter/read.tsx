@@ -35,9 +35,11 @@ export function Read({ navigation, route }: ScreenProps<'Read'>) {
       </Screen>
     );
   }
+  const other = correspondentOf(letter, userId);
   return (
     <Screen
       title={addressLine(letter, userId)}
+      subtitle={`@${other.handle}`}
       onBack={goBack}
       actions={<OptionsButton envelope={letter} />}
       footer={
@@ -46,7 +48,7 @@ export function Read({ navigation, route }: ScreenProps<'Read'>) {
           label={letter.from.userId === userId ? 'Write again' : 'Reply'}
           onPress={() =>
             navigation.navigate('Compose', {
-              friendId: correspondentOf(letter, userId).userId,
+              friendId: other.userId,
             })
           }
         />

@@ -38,6 +38,7 @@ export function Friends({
   return (
     <Screen
       title="Friends"
+      refreshError={query.data && query.error}
       actions={
         <IconButton
           icon="qr-code-outline"

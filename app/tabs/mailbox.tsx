@@ -74,6 +74,7 @@ export function Mailbox({ navigation }: TabProps<'Mailbox'>) {
   return (
     <Screen
       title="Mailbox"
+      refreshError={query.data && query.error}
       actions={
         <IconButton
           icon="settings-outline"

@@ -31,7 +31,7 @@ export function SnailTrail({ navigation }: TabProps<'SnailTrail'>) {
   }, [navigation, refresh]);
 
   return (
-    <Screen title="Snail Trail">
+    <Screen title="Snail Trail" refreshError={query.data && query.error}>
       {(friend !== undefined || letters.length > 0) && (
         <View style={styles.filter}>
           <Button

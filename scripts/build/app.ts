@@ -6,7 +6,7 @@ import { run } from '../command';
 
 export const QUIET_EXPO = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
 
-// Expo calls this unstable, so it is used only where the tests run its output: on the web.
+// For the web only. On phones it is known to crash release builds that use Reanimated.
 const TREE_SHAKING = {
   EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
   EXPO_UNSTABLE_TREE_SHAKING: '1',
@@ -39,7 +39,15 @@ export async function exportApp(
       : [];
   await run(
     'expo',
-    ['export', '--platform', platform, '--output-dir', folder, ...bytecode],
+    [
+      'export',
+      '--platform',
+      platform,
+      '--output-dir',
+      folder,
+      '--source-maps',
+      ...bytecode,
+    ],
     {
       stdio: ['ignore', 'ignore', 'inherit'],
       env: {

@@ -1,16 +1,20 @@
 import dayjs from 'dayjs';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
 
-const clock = new Intl.DateTimeFormat(undefined, { timeStyle: 'short' });
-const dayInYear = new Intl.DateTimeFormat(undefined, {
-  day: 'numeric',
-  month: 'short',
-});
-const fullDate = new Intl.DateTimeFormat(undefined, {
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-});
+// Date formatters are not kept: each would hold on to the time zone that a traveller has left.
+const clockTime = (time: number) =>
+  new Date(time).toLocaleTimeString(undefined, {
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+
+const calendarDay = (time: number, withYear: boolean) =>
+  new Date(time).toLocaleDateString(undefined, {
+    day: 'numeric',
+    month: 'short',
+    ...(withYear && { year: 'numeric' }),
+  });
+
 const wholeNumber = new Intl.NumberFormat(undefined, {
   maximumFractionDigits: 0,
 });
@@ -29,7 +33,7 @@ export function formatDay(time: number, now: number) {
   );
   return (
     NEARBY_DAYS[daysAhead] ??
-    (dayjs(time).isSame(now, 'year') ? dayInYear : fullDate).format(time)
+    calendarDay(time, !dayjs(time).isSame(now, 'year'))
   );
 }
 
@@ -40,12 +44,12 @@ export function formatMoment(
 ) {
   const day = formatDay(time, now);
   const isWord = Object.values(NEARBY_DAYS).includes(day);
-  return `${position && isWord ? day.toLowerCase() : day}${isWord ? '' : ','} ${clock.format(time)}`;
+  return `${position && isWord ? day.toLowerCase() : day}${isWord ? '' : ','} ${clockTime(time)}`;
 }
 
 /** Leaves the day out when it is today. */
 export const formatTime = (time: number, now: number) =>
-  dayjs(time).isSame(now, 'day') ? clock.format(time) : formatMoment(time, now);
+  dayjs(time).isSame(now, 'day') ? clockTime(time) : formatMoment(time, now);
 
 const split = (duration: number) => ({
   days: Math.floor(duration / DAY),

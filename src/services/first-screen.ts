@@ -1,6 +1,4 @@
-import { hide, preventAutoHideAsync } from 'expo-splash-screen';
-
-void preventAutoHideAsync();
+import { hide } from 'expo-splash-screen';
 
 let announce: () => void;
 

@@ -1,6 +1,7 @@
 import {
   auth,
   call,
+  DAY,
   db,
   deviceStorage,
   expect,
@@ -10,6 +11,7 @@ import {
   see,
   send,
   signIn,
+  skipTime,
   tap,
   test,
   banner,
@@ -76,6 +78,7 @@ for (const file of readdirSync('tests/stored-data')) {
         ([, { recipientId }]) => recipientId === user.uid,
       );
       expect(received).toHaveLength(5);
+      await skipTime(7 * DAY);
       for (const [
         path,
         { body, senderName, originCity, arrivesAt },
@@ -87,7 +90,7 @@ for (const file of readdirSync('tests/stored-data')) {
           body,
           from: { displayName: senderName },
           origin: { name: originCity },
-          arrivesAt: arrivesAt.toMillis(),
+          arrivesAt: arrivesAt.toMillis() - 7 * DAY,
         });
       }
       expect((await call(juniper, 'getTrail', {})).letters).toHaveLength(5);

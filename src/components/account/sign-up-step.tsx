@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '@/src/theme';
 import { Icon } from '../ui/icon';
@@ -7,6 +7,8 @@ import { Footer, Page } from '../ui/screen';
 import { Text } from '../ui/text';
 
 const STEPS = [1, 2, 3, 4];
+/** With less height, as above a keyboard, the picture makes way for the field. */
+const ROOM_FOR_PICTURE = 560;
 
 interface Props {
   step: number;
@@ -27,8 +29,14 @@ export function SignUpStep({
   footer,
   children,
 }: Props) {
+  const [isCramped, setIsCramped] = useState(false);
   return (
-    <View style={styles.screen}>
+    <View
+      style={styles.screen}
+      onLayout={({ nativeEvent }) =>
+        setIsCramped(nativeEvent.layout.height < ROOM_FOR_PICTURE)
+      }
+    >
       <View style={styles.header}>
         <View style={styles.corner}>
           {onBack && (
@@ -65,7 +73,7 @@ export function SignUpStep({
       </View>
       <Page>
         <View style={styles.intro}>
-          {picture}
+          {!isCramped && picture}
           <Text role="heading" variant="hero" align="center">
             {title}
           </Text>

@@ -5,7 +5,7 @@ import { Sheet } from './sheet';
 import { Text } from './text';
 
 /** How a request to the server is going. A mutation fits. */
-export interface Attempt {
+interface Attempt {
   isPending: boolean;
   error: unknown;
 }

@@ -6,11 +6,15 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { colors, space } from '@/src/theme';
+import { Failure } from './failure';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
 interface Props {
   title: string;
+  subtitle?: string;
+  /** Why the data on show could not be refreshed. */
+  refreshError?: unknown;
   onBack?: () => void;
   actions?: ReactNode;
   /** Stays in sight below the content, and above the keyboard. */
@@ -18,22 +22,38 @@ interface Props {
   children: ReactNode;
 }
 
-export function Screen({ title, onBack, actions, footer, children }: Props) {
+export function Screen({
+  title,
+  subtitle,
+  refreshError,
+  onBack,
+  actions,
+  footer,
+  children,
+}: Props) {
   return (
     <View style={styles.screen}>
       <View style={[styles.header, onBack && styles.headerWithBack]}>
         {onBack && (
           <IconButton icon="chevron-back" label="Back" onPress={onBack} />
         )}
-        <Text
-          role="heading"
-          variant={onBack ? 'heading' : 'title'}
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        <View style={styles.title}>
+          <Text role="heading" variant={onBack ? 'heading' : 'title'}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="small" tone="quiet">
+              {subtitle}
+            </Text>
+          )}
+        </View>
         {actions}
       </View>
+      {Boolean(refreshError) && (
+        <View style={styles.warning}>
+          <Failure error={refreshError} />
+        </View>
+      )}
       <View style={styles.screen}>{children}</View>
       {footer && <Footer>{footer}</Footer>}
     </View>
@@ -67,6 +87,7 @@ const styles = StyleSheet.create({
   },
   headerWithBack: { paddingLeft: space.sm },
   title: { flex: 1 },
+  warning: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
   page: {
     flexGrow: 1,
     gap: space.lg,

@@ -19,6 +19,7 @@ export function Text({
     <NativeText
       {...rest}
       style={[
+        styles.wrapping,
         styles[variant],
         { color: colors[tone], textAlign: align },
         style,
@@ -27,4 +28,8 @@ export function Text({
   );
 }
 
-const styles = StyleSheet.create(type);
+const styles = StyleSheet.create({
+  ...type,
+  // Lets a browser break a word that is wider than its row.
+  wrapping: { minWidth: 0 },
+});

@@ -2,5 +2,3 @@ export type { Town } from './towns';
 
 /** The towns and coastlines weigh over a megabyte, so they load on first use. */
 export const loadAtlas = () => import('./atlas');
-
-export type Atlas = Awaited<ReturnType<typeof loadAtlas>>;
