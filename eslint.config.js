@@ -7,7 +7,7 @@ const TESTS = ['tests/**', '**/*.test.{ts,tsx}'];
 
 const folder = (name) => `^(@|\\.\\.?)/(.*/)?${name}(/|$)`;
 const FIREBASE = '^firebase|/lib/fire';
-const SERVER = [folder('functions'), folder('scripts')];
+const NOT_FOR_THE_APP = [folder('functions'), folder('scripts'), '^zod'];
 
 /** Imports run one way: screens → hooks → services → lib, and all may use domain. */
 const forbid = (files, message, patterns) => ({
@@ -72,24 +72,24 @@ export default defineConfig(
   forbid(['app/**'], 'A screen calls a hook and draws.', [
     folder('services'),
     FIREBASE,
-    ...SERVER,
+    ...NOT_FOR_THE_APP,
   ]),
   forbid(
     ['src/components/**', 'src/theme/**'],
     'A component takes props and does no I/O.',
-    [...['app', 'hooks', 'services'].map(folder), FIREBASE, ...SERVER],
+    [...['app', 'hooks', 'services'].map(folder), FIREBASE, ...NOT_FOR_THE_APP],
   ),
   forbid(['src/hooks/**'], 'A hook reaches the outside through a service.', [
     ...['app', 'components'].map(folder),
     FIREBASE,
-    ...SERVER,
+    ...NOT_FOR_THE_APP,
   ]),
   forbid(['src/services/**'], 'A service knows nothing of React.', [
     ...['app', 'components', 'hooks'].map(folder),
-    ...SERVER,
+    ...NOT_FOR_THE_APP,
   ]),
   forbid(['src/lib/**'], 'A configured library depends on no other layer.', [
     ...['app', 'components', 'hooks', 'services'].map(folder),
-    ...SERVER,
+    ...NOT_FOR_THE_APP,
   ]),
 );

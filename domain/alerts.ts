@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod';
 import type { Envelope } from './models';
 import { ARRIVED_TITLE, noticeId, type Notice } from './notices';
 import { MINUTE, SECOND } from './time';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod';
 
 export const LOCAL_PROJECT = 'demo-slow-letter';
 export const REGION = 'us-central1';

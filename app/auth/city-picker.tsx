@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
+import { isBlank } from '@/domain/text';
 import { MINUTE } from '@/domain/time';
 import { Field } from '@/src/components/ui/field';
 import { Icon } from '@/src/components/ui/icon';
@@ -26,10 +27,9 @@ export function useCityChoice() {
   };
 }
 
-function ChosenTown({
-  town,
-  isLocating,
-}: Omit<ReturnType<typeof useCityChoice>, 'pick'>) {
+type CityChoice = ReturnType<typeof useCityChoice>;
+
+function ChosenTown({ town, isLocating }: Omit<CityChoice, 'pick'>) {
   if (town) {
     return (
       <Row
@@ -49,18 +49,48 @@ function ChosenTown({
   );
 }
 
+const Matches = memo(function Matches({
+  typed,
+  onPick,
+}: {
+  typed: string;
+  onPick: (town: Town) => void;
+}) {
+  const { query, towns } = useTownSearch(typed);
+  if (isBlank(typed)) return null;
+  if (!towns) return <Waiting query={query} />;
+  return (
+    <View>
+      {/* Keyed by place in the list, so that each keystroke reuses the rows. */}
+      {towns.map((town, rank) => (
+        <Row
+          key={rank}
+          title={town.name}
+          subtitle={areaOf(town)}
+          onPress={() => onPick(town)}
+        />
+      ))}
+      <Note>
+        {towns.length === 0 &&
+          'No town by that name. Try the nearest one with 5,000 people or more.'}
+      </Note>
+    </View>
+  );
+});
+
 export function CityPicker({
   choice: { town, isLocating, pick },
 }: {
-  choice: ReturnType<typeof useCityChoice>;
+  choice: CityChoice;
 }) {
   const [typed, setTyped] = useState('');
-  const { query, towns, isCurrent } = useTownSearch(typed);
-
-  function choose(chosen: Town) {
-    pick(chosen);
-    setTyped('');
-  }
+  const choose = useCallback(
+    (chosen: Town) => {
+      pick(chosen);
+      setTyped('');
+    },
+    [pick],
+  );
 
   return (
     <>
@@ -72,32 +102,16 @@ export function CityPicker({
         autoCorrect={false}
         value={typed}
         onChangeText={setTyped}
-        onSubmitEditing={() => towns?.[0] && choose(towns[0])}
       />
-      {typed.trim() === '' ? (
+      {/* Deferred, so that a keystroke is drawn before its matches are. */}
+      <Matches typed={useDeferredValue(typed)} onPick={choose} />
+      {isBlank(typed) && (
         <>
           <ChosenTown town={town} isLocating={isLocating} />
           <Note>
             Friends see your city. Your exact position never reaches us.
           </Note>
         </>
-      ) : (
-        <View>
-          {!towns && <Waiting query={query} />}
-          {towns?.map((found) => (
-            <Row
-              key={found.id}
-              title={found.name}
-              subtitle={areaOf(found)}
-              onPress={() => choose(found)}
-            />
-          ))}
-          <Note>
-            {towns?.length === 0 &&
-              isCurrent &&
-              'No town by that name. Try the nearest one with 5,000 people or more.'}
-          </Note>
-        </View>
       )}
     </>
   );

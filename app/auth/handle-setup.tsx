@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useWatch } from 'react-hook-form';
-import * as z from 'zod/mini';
+import * as z from '@/domain/zod';
 import { api } from '@/domain/api';
 import { REFUSAL_MESSAGES } from '@/domain/refusals';
 import { HandleGuide } from '@/src/components/account/handle-guide';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/domain/zod';
 import { displayName } from '@/domain/fields';
 import { ConfirmSheet } from '@/src/components/ui/confirm-sheet';
 import { FormField } from '@/src/components/ui/form-field';

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import type { Whereabouts } from '@/domain/journey';
 import { homeCityOf, type City, type Envelope } from '@/domain/models';
 import { SECOND } from '@/domain/time';
@@ -25,11 +25,8 @@ export const useAtlas = (isNeeded = true) =>
 export function useTownSearch(typed: string) {
   const query = useAtlas();
   const atlas = query.data;
-  // Deferred, so that a keystroke is drawn before its results are.
-  const text = useDeferredValue(typed);
   useEffect(() => void atlas?.prepareSearch(), [atlas]);
-  const towns = useMemo(() => atlas?.searchTowns(text), [atlas, text]);
-  return { query, towns, isCurrent: text === typed };
+  return { query, towns: atlas?.searchTowns(typed) };
 }
 
 /** Looks afresh each time a screen opens. The data is null when the device cannot or may not tell. */

@@ -5,7 +5,7 @@ import {
   type FieldPath,
   type FieldValues,
 } from 'react-hook-form';
-import type * as z from 'zod/mini';
+import type * as z from '@/domain/zod';
 import { explain } from '@/domain/refusals';
 
 interface Options<Values extends FieldValues> {

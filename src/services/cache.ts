@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/domain/zod';
 import { api, changeMarks } from '@/domain/api';
 import { slot } from './device/storage';
 

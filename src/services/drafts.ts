@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/domain/zod';
 import { createStore } from 'zustand/vanilla';
 import { person, type Person } from '@/domain/models';
 import { randomId } from '@/src/lib/random-id';

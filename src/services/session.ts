@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/domain/zod';
 import { createStore } from 'zustand/vanilla';
 import { profile, type Profile } from '@/domain/models';
 import { createQueue } from '@/src/lib/async';

@@ -1,5 +1,5 @@
 import { addEventListener, getInitialURL } from 'expo-linking';
-import * as z from 'zod/mini';
+import * as z from '@/domain/zod';
 import { createStore } from 'zustand/vanilla';
 import { handleInInvite } from '@/domain/handles';
 import { slot } from './device/storage';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/domain/zod';
 import type { PushGateway } from '@/domain/notices';
 import { DAY } from '@/domain/time';
 import { randomId } from '@/src/lib/random-id';

@@ -3,29 +3,42 @@ import { keyOf, townById, townFile, townNames, type Town } from './towns';
 const MAX_RESULTS = 12;
 const MAX_QUERY = 100;
 
-const aliases = decodeURIComponent(townFile.aliases).split('\n');
-let keys: string[] | undefined;
+/** Searches text that has one line per town, with the engine's own substring search. */
+function searchable(lines: string) {
+  const text = `\n${lines}\n`;
+  const lineEnds = Array.from(
+    lines.matchAll(/\n|$/g),
+    ({ index }) => index + 1,
+  );
+  return function* (sought: string) {
+    let id = 0;
+    for (
+      let at = text.indexOf(sought);
+      at >= 0;
+      at = text.indexOf(sought, at + 1)
+    ) {
+      while (at >= (lineEnds[id] ?? Infinity)) id += 1;
+      yield townById(id);
+    }
+  };
+}
+
+const inAliases = searchable(decodeURIComponent(townFile.aliases));
+let nameSearch: ReturnType<typeof searchable> | undefined;
 
 /** Folds every name once. Calling it early keeps that work out of the first keystroke. */
 export const prepareSearch = () =>
-  (keys ??= keyOf(townNames.join('\n')).split('\n'));
+  (nameSearch ??= searchable(keyOf(townNames.join('\n'))));
 
 /** Best match first, and within one kind of match the largest town first. */
 function* townsNamed(name: string) {
-  const names = prepareSearch();
-  const [alias, aliasStart, word] = [`|${name}|`, `|${name}`, ` ${name}`];
-  const kindsOfMatch: [string[], (key: string) => boolean][] = [
-    [names, (key) => key === name],
-    [names, (key) => key.startsWith(`${name} `)],
-    [aliases, (line) => line.includes(alias)],
-    [names, (key) => key.startsWith(name)],
-    [names, (key) => key.includes(word)],
-    [aliases, (line) => line.includes(aliasStart)],
-  ];
-  for (const [list, matches] of kindsOfMatch) {
-    for (let id = 0; id < list.length; id += 1)
-      if (matches(list[id] ?? '')) yield townById(id);
-  }
+  const inNames = prepareSearch();
+  yield* inNames(`\n${name}\n`);
+  yield* inNames(`\n${name} `);
+  yield* inAliases(`|${name}|`);
+  yield* inNames(`\n${name}`);
+  yield* inNames(` ${name}`);
+  yield* inAliases(`|${name}`);
 }
 
 function liesIn(town: Town, words: string[]) {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type * as z from 'zod/mini';
+import type * as z from '@/domain/zod';
 
 const prefixOf = (owner: string) => `slow-letter/v1/${owner}/`;
 

@@ -4,7 +4,7 @@ import {
   signOut,
 } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
-import * as z from 'zod/mini';
+import * as z from '@/domain/zod';
 import type { CallName } from '@/domain/api';
 import {
   Refusal,
