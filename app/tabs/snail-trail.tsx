@@ -8,7 +8,6 @@ import { List, section } from '@/src/components/ui/list';
 import { Screen } from '@/src/components/ui/screen';
 import { Waiting } from '@/src/components/ui/waiting';
 import { useNow } from '@/src/hooks/use-clock';
-import { unlessOffline } from '@/src/hooks/use-device';
 import { useMember } from '@/src/hooks/use-member';
 import { useRefreshTrail, useTrail } from '@/src/hooks/use-trail';
 import { space } from '@/src/theme';
@@ -62,7 +61,7 @@ export function SnailTrail({ navigation }: TabProps<'SnailTrail'>) {
             ),
           }),
         ]}
-        onRefresh={unlessOffline(refresh)}
+        onRefresh={refresh}
         onEndReached={query.loadMore}
         ListFooterComponent={
           query.hasNextPage ? (

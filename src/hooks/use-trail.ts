@@ -6,10 +6,11 @@ import {
   type InfiniteData,
   type QueryClient,
 } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 import type { Output } from '@/domain/api';
 import { call } from '@/src/services/api';
 import { byName } from './use-connections';
+import { unlessOffline } from './use-device';
 
 /** Everything that shows an opened letter is filed under this key. */
 export const trailKey = ['trail'];
@@ -76,9 +77,13 @@ export function refreshTrail(queryClient: QueryClient) {
   return queryClient.invalidateQueries({ queryKey: trailKey });
 }
 
+/** Offline it does nothing, so that the cached pages stay readable. */
 export function useRefreshTrail() {
   const queryClient = useQueryClient();
-  return useCallback(() => refreshTrail(queryClient), [queryClient]);
+  return useMemo(
+    () => unlessOffline(() => refreshTrail(queryClient)),
+    [queryClient],
+  );
 }
 
 /** Everyone with a letter in the trail, ex-friends included. */

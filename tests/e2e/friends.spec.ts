@@ -151,6 +151,7 @@ test('a request can be reported and blocked, and the block lifted in Settings', 
 
   await page.getByRole('radio', { name: 'Spam' }).click();
   await note.fill('Sells shells');
+  await page.mouse.click(10, 10);
   await page.getByRole('checkbox', { name: 'Block them as well' }).click();
   await tap(page, 'Send report');
   await tap(page, 'Dismiss');

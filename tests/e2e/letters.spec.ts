@@ -132,12 +132,15 @@ test('the trail pages to its end within the storage limit, and filters by an ex-
   });
 
   const page = await phone(ada);
-  await openTab(page, 'Snail Trail');
-  await text(page, /^0 雪/).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 5000);
-    await see(page, 'The oldest', { timeout: 200 });
-  }).toPass({ intervals: [0] });
+  async function scrollTrailTo(words) {
+    await openTab(page, 'Snail Trail');
+    await text(page, /^0 雪/).hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 5000);
+      await see(page, words, { timeout: 200 });
+    }).toPass({ intervals: [0] });
+  }
+  await scrollTrailTo('The oldest');
   const stored = await deviceStorage(page);
   expect(stored).toContain('59 雪');
   expect(Buffer.byteLength(stored)).toBeLessThan(2_000_000);
@@ -150,6 +153,12 @@ test('the trail pages to its end within the storage limit, and filters by an ex-
   await tap(page, /^Pal 1/);
   await see(page, 'The oldest');
   await seeNo(page, 'From Ben');
+
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.context().setOffline(true);
+  await page.reload();
+  await scrollTrailTo(/^59 雪/);
+  await see(page, 'Older letters need the network.');
 });
 
 test('Settings changes the name and the home city, and a right-to-left name leaves the @ in place', async ({

@@ -32,7 +32,7 @@ export function ConfirmSheet({
   children,
 }: Props) {
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} holdsForm={children !== undefined} onClose={onClose}>
       {explanation !== undefined && <Text tone="softInk">{explanation}</Text>}
       {children}
       <Failure error={attempt?.error} />

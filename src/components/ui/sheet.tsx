@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -20,12 +21,14 @@ const RISE = once(220, {
 
 interface Props {
   title: string;
+  /** A tap outside then only lowers the keyboard, so that a slip loses no text. */
+  holdsForm?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: Props) {
+export function Sheet({ title, holdsForm, onClose, children }: Props) {
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -61,7 +64,7 @@ export function Sheet({ title, onClose, children }: Props) {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={() => (holdsForm ? Keyboard.dismiss() : onClose())}
           style={StyleSheet.absoluteFill}
         />
       </KeyboardAvoidingView>
