@@ -18,6 +18,9 @@ import { LOCAL_PROJECT } from '@/domain/settings';
 import { meter, meterCall } from '@/scripts/stack/meter';
 import { DATABASE, urlOf } from '@/scripts/stack/target';
 
+const readIndexFile = () =>
+  JSON.parse(readFileSync('firestore.indexes.json', 'utf8'));
+
 let ada, ben;
 beforeEach(async () => {
   await resetWorld();
@@ -100,9 +103,7 @@ test('firestore.indexes.json lists exactly the indexes that the queries use', as
   const used = (await usage.json()).reports.map(({ index }) =>
     [index.name.split('/')[5], ...describeFields(index.fields)].join(),
   );
-  const { indexes, fieldOverrides } = JSON.parse(
-    readFileSync('firestore.indexes.json', 'utf8'),
-  );
+  const { indexes, fieldOverrides } = readIndexFile();
   // A single field needs declaring only when it is searched across collections.
   for (const {
     collectionGroup,
@@ -119,4 +120,19 @@ test('firestore.indexes.json lists exactly the indexes that the queries use', as
       )
       .sort(),
   ).toEqual(used.sort());
+});
+
+// The emulator does not report these, and an override replaces a field's automatic indexes.
+test.each([
+  ['letters', 'senderId'],
+  ['letters', 'recipientId'],
+  ['notices', 'createdAt'],
+])('%s can still be queried by %s alone', (collectionGroup, fieldPath) => {
+  expect(readIndexFile().fieldOverrides).toContainEqual({
+    collectionGroup,
+    fieldPath,
+    indexes: expect.arrayContaining([
+      { order: 'ASCENDING', queryScope: 'COLLECTION' },
+    ]),
+  });
 });
