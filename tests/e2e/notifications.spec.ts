@@ -1,5 +1,6 @@
 import {
   banner,
+  bannerAfterRestart,
   button,
   call,
   compose,
@@ -49,16 +50,6 @@ async function sendToHiddenTab(page, from, to) {
     .toMatch(new RegExp(`${id}\\W+sent`));
   await expect.poll(() => systemAlerts(page)).toEqual([ON_ITS_WAY]);
   await setHidden(page, false);
-  await expect(banner(page)).toBeEmpty();
-}
-
-/** Waits until the reconciler has run on a fresh mailbox, so that silence means something. */
-async function expectQuietRestart(page) {
-  const lastRun = async () =>
-    (await deviceStorage(page)).match(/asOf\D+(\d+)/)[1];
-  const before = await lastRun();
-  await page.reload();
-  await expect.poll(lastRun).not.toBe(before);
   expect(await banner(page).innerText()).toBe('');
 }
 
@@ -74,7 +65,7 @@ test('two devices on one account each alert once, and a tap opens the right scre
   await Promise.all(devices.map((page) => tap(page, ON_ITS_WAY)));
   for (const page of devices) {
     await see(page, 'Sealed until it arrives');
-    await expectQuietRestart(page);
+    expect(await bannerAfterRestart(page)).toBe('');
   }
 
   await skipTime(DAY);
@@ -104,7 +95,7 @@ test('a week away gives one summary, once', async ({ phone }) => {
   await send(ada, ben, 'Three');
   const page = await listeningPhone(phone, ben);
   await see(page, '2 letters have arrived, and another is on its way');
-  await expectQuietRestart(page);
+  expect(await bannerAfterRestart(page)).toBe('');
 });
 
 test('a hidden tab gets a system notification, whose tap opens the letter or says that it is gone', async ({
@@ -194,5 +185,5 @@ test('signing out asks about a draft, and leaves nothing for the next account', 
   await signInOnScreen(page, ada.email);
   await see(page, 'Outgoing');
   await seeNo(page, 'Incoming');
-  await expect(banner(page)).toBeEmpty();
+  expect(await banner(page).innerText()).toBe('');
 });

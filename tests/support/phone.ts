@@ -60,6 +60,19 @@ export const banner = (page) => page.getByRole('status');
 export const deviceStorage = (page) =>
   page.evaluate(() => JSON.stringify({ ...localStorage }));
 
+/**
+ * What the banner says once the reconciler has run after a restart. It is read
+ * once: a banner leaves by itself, so waiting for silence would always succeed.
+ */
+export async function bannerAfterRestart(page) {
+  const lastRun = async () =>
+    (await deviceStorage(page)).match(/asOf\D+(\d+)/)[1];
+  const before = await lastRun();
+  await page.reload();
+  await expect.poll(lastRun).not.toBe(before);
+  return banner(page).innerText();
+}
+
 export const NO_ANSWER =
   'Could not reach Slow Letter. Check your connection and try again';
 
