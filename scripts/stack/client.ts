@@ -63,7 +63,6 @@ export async function call<Name extends CallName>(
 
 export interface Mail {
   to: { address: string }[];
-  time: string;
   text?: string;
 }
 
@@ -75,9 +74,7 @@ export async function mailTo(email: string) {
   const caught = (await (
     await fetch(`${urlOf('mailPage')}/api/email`)
   ).json()) as Mail[];
-  return caught
-    .filter(({ to }) => to.some(({ address }) => address === email))
-    .sort((a, b) => a.time.localeCompare(b.time));
+  return caught.filter(({ to }) => to.some(({ address }) => address === email));
 }
 
 export const latestCode = async (email: string) =>

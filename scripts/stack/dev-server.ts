@@ -26,6 +26,8 @@ export async function startDevServer(lanAddress?: string) {
       env: {
         ...QUIET_EXPO,
         ...localAppSettings(lanAddress),
+        // Otherwise each lazy import is bundled on first use, in the middle of signing in.
+        EXPO_NO_METRO_LAZY: '1',
         NODE_OPTIONS: '--dns-result-order=ipv4first',
       },
     },

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.control,
   },
-  full: { minHeight: size.control, paddingHorizontal: space.lg },
+  full: { minWidth: 120, minHeight: size.control, paddingHorizontal: space.lg },
   compact: { paddingHorizontal: space.md },
   label: { flexShrink: 1 },
   hidden: { opacity: 0 },
