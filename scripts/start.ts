@@ -6,7 +6,7 @@ import { MINUTE } from '@/domain/time';
 import { onExit, Problem, runCommand } from './command';
 import { startStack } from './stack';
 import { auth, runMinuteJob } from './stack/admin';
-import { codeIn, type Mail } from './stack/client';
+import { codeIn, reviveSessions, type Mail } from './stack/client';
 import { startDevServer } from './stack/dev-server';
 import { saveEmulatorData } from './stack/emulators';
 import { addSample, SAMPLE_EMAIL } from './stack/sample';
@@ -43,6 +43,8 @@ async function start() {
     dataFolder,
     bindTo: lanAddress && '0.0.0.0',
   });
+  for (const { uid } of (await auth.listUsers()).users)
+    await reviveSessions(uid);
   console.log(
     wantsSample
       ? 'Bundling the app and adding a sample account…'

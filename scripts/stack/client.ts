@@ -90,6 +90,17 @@ export async function callAuth(action: string, body: object) {
   return { userId: claims.sub, idToken, refreshToken };
 }
 
+/** The Auth emulator revokes a user's sessions when it imports them. This takes that back. */
+export async function reviveSessions(userId: string) {
+  const url = `${urlOf('auth')}/identitytoolkit.googleapis.com/v1/accounts:update`;
+  const response = await sendJson(
+    url,
+    { localId: userId, validSince: '0' },
+    { idToken: 'owner' },
+  );
+  if (!response.ok) throw new Error(await response.text());
+}
+
 export async function signIn(email: string): Promise<Account> {
   await call(null, 'requestCode', { email });
   const { token } = await call(null, 'verifyCode', {
