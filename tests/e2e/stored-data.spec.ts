@@ -3,7 +3,6 @@ import {
   call,
   DAY,
   db,
-  deviceStorage,
   expect,
   field,
   NOTIFIABLE,
